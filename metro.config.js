@@ -1,11 +1,17 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+function createDirectoryPattern(directoryName) {
+  const directoryPath = path.join(__dirname, directoryName);
+  const escapedPath = directoryPath.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`^${escapedPath}($|[\\\\/])`);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // The server is a separate package with its own node_modules.
+    blockList: [defaultConfig.resolver.blockList, createDirectoryPattern('server')].flat(),
+  },
+});
