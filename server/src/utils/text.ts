@@ -1,0 +1,4 @@
+/** Examples: "1 seat", "2,000 rows". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
