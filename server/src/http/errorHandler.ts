@@ -1,0 +1,40 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/errors.js';
+import { HttpError, NotFoundError, RateLimitError, ServiceUnavailableError } from './errors.js';
+
+function toHttpError(error: unknown): HttpError {
+  if (error instanceof HttpError) {
+    return error;
+  }
+  // The router throws URIError for a path parameter with malformed percent-encoding.
+  if (error instanceof URIError) {
+    return new NotFoundError('page');
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ServiceUnavailableError(
+      'database_unavailable',
+      'Invigil is temporarily unavailable. Try again in a moment.',
+      error,
+    );
+  }
+  return new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const httpError = toHttpError(error);
+    if (httpError.status >= 500) {
+      logger.error({ err: error }, 'Request failed');
+    }
+    if (httpError instanceof RateLimitError) {
+      response.setHeader('Retry-After', httpError.retryAfterSeconds);
+    }
+    const { status, code, message, details } = httpError;
+    response.status(status).json({ code, message, details });
+  };
+}

@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest';
+import { createTestUser } from '../../../test/factories.js';
+import { anonymousClient, createApiClient } from '../../../test/testServer.js';
+import { hashSecret } from './secretHash.js';
+
+const PASSWORD = 'correct password';
+
+async function createUserWithPassword() {
+  return createTestUser({ passwordHash: await hashSecret(PASSWORD) });
+}
+
+function signIn(email, password) {
+  return anonymousClient.post('/auth/login', { email, password });
+}
+
+it('returns a token that identifies the user', async () => {
+  const user = await createUserWithPassword();
+
+  const response = await signIn(user.email, PASSWORD);
+
+  expect((await createApiClient(response.body.token).get('/me')).body.id).toBe(user.id);
+});
+
+it('gives the same 401 for a wrong password and an unknown address', async () => {
+  const user = await createUserWithPassword();
+
+  const wrongPasswordResponse = await signIn(user.email, 'wrong password').expect(401);
+  const unknownAddressResponse = await signIn('unknown@example.com', PASSWORD).expect(401);
+
+  expect(wrongPasswordResponse.body).toEqual(unknownAddressResponse.body);
+});
+
+it('refuses the right password after 10 failures', async () => {
+  const user = await createUserWithPassword();
+  await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, 'wrong').expect(401)));
+
+  const response = await signIn(user.email, PASSWORD);
+
+  expect(response.status).toBe(429);
+  expect(response.body.message).toContain('10 in 15 minutes');
+});
+
+it('does not count successful sign-ins as failures', async () => {
+  const user = await createUserWithPassword();
+  await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, PASSWORD)));
+
+  expect((await signIn(user.email, PASSWORD)).status).toBe(200);
+});
