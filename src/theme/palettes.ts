@@ -22,6 +22,12 @@ export const lightPalette = {
   highlight: '#1A1A2E',
   onHighlight: '#FFFFFF',
   onHighlightSecondary: '#C3C3D4',
+  highlightTrack: '#3D3D52',
+  accentSubtle: '#FFF6BD',
+  onAccentSubtle: '#14141F',
+  scrim: '#00000099',
+  shadow: '#14141F0F',
+  floatingShadow: '#14141F29',
 };
 
 export type Palette = typeof lightPalette;
@@ -44,6 +50,12 @@ export const darkPalette: Palette = {
   highlight: '#23233B',
   onHighlight: '#FFFFFF',
   onHighlightSecondary: '#C3C3D4',
+  highlightTrack: '#45455E',
+  accentSubtle: '#3A330B',
+  onAccentSubtle: '#FFD700',
+  scrim: '#000000B3',
+  shadow: '#00000000',
+  floatingShadow: '#00000080',
 };
 
 export const lightTones: Record<Tone, ToneColors> = {

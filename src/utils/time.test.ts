@@ -4,6 +4,7 @@ import {
   formatCountdown,
   formatExamDate,
   formatMinutes,
+  parseLocalDateTime,
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
@@ -41,4 +42,14 @@ it.each([
   ['2026-12-04T09:00:00Z', 'Fri 4 Dec 2026'],
 ])('formats %s as %s at 01:00 on 11 January 2027 in Athens', (instant, expectedText) => {
   expect(formatExamDate(instant, 'Europe/Athens', '2027-01-10T23:00:00Z')).toBe(expectedText);
+});
+
+it('parses a local time with the offset that applies on that date', () => {
+  expect(parseLocalDateTime({ date: '2027-11-08', time: '09:00' }, 'America/New_York')).toBe(
+    '2027-11-08T14:00:00.000Z',
+  );
+});
+
+it('returns null for a local time that a clock change skips', () => {
+  expect(parseLocalDateTime({ date: '2027-03-28', time: '01:30' }, 'Europe/London')).toBeNull();
 });

@@ -71,3 +71,22 @@ export function getTimeZoneCity(timeZone: string): string {
 export function formatTimeZoneName(timeZone: string): string {
   return i18next.t('time.zoneName', { city: getTimeZoneCity(timeZone) });
 }
+
+/** A wall-clock date (`YYYY-MM-DD`) and time (`HH:mm`). */
+export interface LocalDateTime {
+  date: string;
+  time: string;
+}
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  return {
+    date: moment(instant).tz(timeZone).format('YYYY-MM-DD'),
+    time: formatClockTime(instant, timeZone),
+  };
+}
+
+/** Returns an ISO 8601 timestamp, or null for a local time that a clock change skips. */
+export function parseLocalDateTime({ date, time }: LocalDateTime, timeZone: string): string | null {
+  const instant = moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', true, timeZone);
+  return instant.format('HH:mm') === time ? instant.toISOString() : null;
+}

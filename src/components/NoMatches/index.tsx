@@ -1,0 +1,11 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../EmptyState';
+
+export default function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+  );
+}

@@ -1,0 +1,47 @@
+import { useContext, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { sizes, spacing } from '../../theme';
+import { ScreenInsetsContext } from '../ScreenLayout/ScreenInsetsContext';
+
+interface ScreenListProps<Item> extends FlatListProps<Item> {
+  /** Leaves space between items, for a list of separate cards. */
+  hasGaps?: boolean;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** Keeps a focused search field, and the first matches under it, above the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView bottomOffset={2 * sizes.listRow} {...props} />;
+}
+
+/** A virtualized list with the screen margin and pull to refresh. Items are keyed by `id`. */
+export default function ScreenList<Item>({
+  hasGaps = false,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
+  const { bottomInset } = useContext(ScreenInsetsContext);
+  const refreshControl = useRefreshControl();
+
+  return (
+    <FlatList
+      refreshControl={refreshControl}
+      renderScrollComponent={renderScrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        hasGaps && styles.gaps,
+        { paddingBottom: bottomInset + spacing.lg },
+      ]}
+      ListHeaderComponentStyle={[styles.gaps, !hasGaps && styles.header]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  gaps: { gap: spacing.md },
+  header: { marginBottom: spacing.md },
+});
