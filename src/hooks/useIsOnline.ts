@@ -1,7 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { selectIsOnline, useConnectivityStore } from '../store/connectivityStore';
 
 /** False when the phone has no connection or the server is unreachable. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useConnectivityStore(selectIsOnline);
 }

@@ -53,3 +53,13 @@ export function hasErrorCode(error: unknown, code: string): error is RequestErro
 export function getErrorMessage(error: unknown): string {
   return error instanceof RequestError ? error.message : i18next.t('errors.unexpected');
 }
+
+/** True when no response of the API arrived. */
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof RequestError && error.status === null;
+}
+
+/** True when the user may not, or may no longer, see the requested resource. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof RequestError && (error.status === 403 || error.status === 404);
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function AnswerSheetPageScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function AnswerSheetScreen(): null {
+  return null;
+}

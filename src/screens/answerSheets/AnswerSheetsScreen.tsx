@@ -1,0 +1,4 @@
+// STUB
+export default function AnswerSheetsScreen(): null {
+  return null;
+}

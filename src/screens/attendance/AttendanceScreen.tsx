@@ -1,0 +1,4 @@
+// STUB
+export default function AttendanceScreen(): null {
+  return null;
+}

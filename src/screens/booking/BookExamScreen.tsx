@@ -1,0 +1,4 @@
+// STUB
+export default function BookExamScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function EditExamScreen(): null {
+  return null;
+}

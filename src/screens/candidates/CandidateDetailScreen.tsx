@@ -1,0 +1,4 @@
+// STUB
+export default function CandidateDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function CandidateSeatingScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function EditCandidateScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function RegisterCandidateScreen(): null {
+  return null;
+}

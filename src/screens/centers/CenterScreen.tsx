@@ -1,0 +1,4 @@
+// STUB
+export default function CenterScreen(): null {
+  return null;
+}

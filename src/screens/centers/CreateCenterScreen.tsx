@@ -1,0 +1,4 @@
+// STUB
+export default function CreateCenterScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function EditCenterScreen(): null {
+  return null;
+}

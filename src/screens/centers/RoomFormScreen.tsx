@@ -1,0 +1,4 @@
+// STUB
+export default function RoomFormScreen(): null {
+  return null;
+}

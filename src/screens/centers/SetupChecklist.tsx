@@ -1,0 +1,4 @@
+// STUB
+export default function SetupChecklist(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function VenueFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function WelcomeScreen(): null {
+  return null;
+}

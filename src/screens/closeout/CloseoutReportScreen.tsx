@@ -1,0 +1,4 @@
+// STUB
+export default function CloseoutReportScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function CloseoutScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function ExamHistoryScreen(): null {
+  return null;
+}

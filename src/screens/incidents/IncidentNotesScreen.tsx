@@ -1,0 +1,4 @@
+// STUB
+export default function IncidentNotesScreen(): null {
+  return null;
+}

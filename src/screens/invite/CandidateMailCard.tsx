@@ -1,0 +1,9 @@
+// STUB
+import type { Schemas } from '../../services/api/types';
+
+export default function CandidateMailCard(_props: {
+  exam: Schemas['Exam'];
+  candidate: Schemas['Candidate'];
+}): null {
+  return null;
+}

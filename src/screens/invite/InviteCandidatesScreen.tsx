@@ -1,0 +1,4 @@
+// STUB
+export default function InviteCandidatesScreen(): null {
+  return null;
+}

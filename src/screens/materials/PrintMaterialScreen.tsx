@@ -1,0 +1,4 @@
+// STUB
+export default function PrintMaterialScreen(): null {
+  return null;
+}

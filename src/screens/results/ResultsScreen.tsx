@@ -1,0 +1,4 @@
+// STUB
+export default function ResultsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function AccountScreen(): null {
+  return null;
+}

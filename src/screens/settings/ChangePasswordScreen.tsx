@@ -1,0 +1,4 @@
+// STUB
+export default function ChangePasswordScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function EditProfileScreen(): null {
+  return null;
+}

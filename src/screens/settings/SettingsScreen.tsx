@@ -1,0 +1,4 @@
+// STUB
+export default function SettingsScreen(): null {
+  return null;
+}

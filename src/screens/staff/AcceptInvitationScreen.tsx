@@ -1,0 +1,4 @@
+// STUB
+export default function AcceptInvitationScreen(): null {
+  return null;
+}

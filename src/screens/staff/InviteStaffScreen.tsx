@@ -1,0 +1,4 @@
+// STUB
+export default function InviteStaffScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function PendingSyncBadge(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function SyncAttentionNotice(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function SyncScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function AssignVoucherScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function ExpiringVouchersScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export default function OrderVouchersScreen(): null {
+  return null;
+}

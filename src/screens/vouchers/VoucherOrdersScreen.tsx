@@ -1,0 +1,4 @@
+// STUB
+export default function VoucherOrdersScreen(): null {
+  return null;
+}

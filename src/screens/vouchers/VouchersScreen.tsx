@@ -1,0 +1,4 @@
+// STUB
+export default function VouchersScreen(): null {
+  return null;
+}
