@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../context.js';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { applyBackOfficeChanges } from './applyBackOfficeChanges.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 import { sendOutboxMessages } from './sendOutboxMessages.js';
 import { startDueExams } from './startDueExams.js';
@@ -12,6 +13,7 @@ interface Job {
 
 /** Every instance runs every job, so each job must be safe to run concurrently. */
 export const jobs: Job[] = [
+  { run: applyBackOfficeChanges, intervalMs: SECOND_MS },
   { run: startDueExams, intervalMs: SECOND_MS },
   { run: sendOutboxMessages, intervalMs: SECOND_MS / 2 },
   { run: deleteExpiredRows, intervalMs: 10 * MINUTE_MS },

@@ -1,0 +1,8 @@
+// STUB
+import type { Dependencies } from '../../src/context.js';
+import type { Transaction } from '../../src/db/client.js';
+
+export const seedInvitations: (
+  tx: Transaction,
+  dependencies: Dependencies,
+) => Promise<void> = async () => {};

@@ -1,0 +1,2 @@
+// STUB
+export async function applyBackOfficeChanges(): Promise<void> {}

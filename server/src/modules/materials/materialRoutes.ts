@@ -1,0 +1,4 @@
+// STUB
+import type { Route } from '../../http/defineRoute.js';
+
+export const materialRoutes: Route[] = [];
