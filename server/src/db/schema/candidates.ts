@@ -42,6 +42,8 @@ export const candidates = pgTable(
     attendance: attendanceStatus().notNull().default('unknown'),
     /** The attendance update that set the current value. */
     attendanceOperationId: uuid(),
+    /** The voucher that the closeout released. An attendance correction can take it back. */
+    releasedVoucherId: uuid(),
     invitedAt: createTimestampColumn(),
     lastReminderAt: createTimestampColumn(),
     reminderCount: integer().notNull().default(0),

@@ -1,0 +1,1 @@
+ALTER TABLE "candidates" ADD COLUMN "released_voucher_id" uuid;
