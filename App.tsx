@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ interface AppProps {
 
 export default function App({ services, initialNavigationState }: AppProps): ReactElement {
   const appearance = usePreferencesStore(state => state.appearance);
+  useEffect(() => services.applyAppearance(appearance), [services, appearance]);
 
   return (
     <GestureHandlerRootView>

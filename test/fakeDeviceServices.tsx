@@ -117,6 +117,7 @@ export function createFakeDeviceServices(api: ApiSettings): FakeDevice {
       printPdf: jest.fn().mockResolvedValue(undefined),
       printHtml: jest.fn().mockResolvedValue(undefined),
     },
+    applyAppearance: jest.fn(),
     createUploadFormData,
     shareTextFile: jest.fn().mockResolvedValue(undefined),
     AuthenticatedImage: FakeAuthenticatedImage,

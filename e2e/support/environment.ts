@@ -22,7 +22,7 @@ export const PREVIEW_URL = `http://127.0.0.1:${ports.preview}`;
 export const INBOX_URL = `http://127.0.0.1:${ports.inbox}`;
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost');
-databaseUrl.pathname = `invigil_e2e_${basePort}_dev`;
+databaseUrl.pathname = `invigil_e2e_${databaseUrl.username}_${basePort}_dev`;
 
 export const serverEnvironment = {
   DATABASE_URL: databaseUrl.href,

@@ -1,4 +1,5 @@
 import type { ApiSettings, DeviceServices } from '../../../src/services/device/types';
+import { applyAppearance } from './applyAppearance';
 import AuthenticatedImage from './AuthenticatedImage';
 import { cameraPermission } from './cameraPermission';
 import { connectivity } from './connectivity';
@@ -25,6 +26,7 @@ export function createBrowserServices(api: ApiSettings): DeviceServices {
     imagePicker,
     documentPicker,
     printer,
+    applyAppearance,
     createUploadFormData,
     shareTextFile,
     AuthenticatedImage,

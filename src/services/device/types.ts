@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
+import type { AppearancePreference } from '../../theme';
 
 export type Unsubscribe = () => void;
 
@@ -131,6 +132,8 @@ export interface DeviceServices {
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
   printer: Printer;
+  /** Makes system UI, such as date dialogs, follow the app's appearance. */
+  applyAppearance(appearance: AppearancePreference): void;
   /** Builds a multipart body that holds `fields`, then `file` under the field name `file`. */
   createUploadFormData(file: LocalFile, fields?: Record<string, string>): Promise<FormData>;
   /** Opens the share sheet. Also resolves on cancellation. */

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import type { DeviceServices } from '../types';
 import AndroidDatePicker from './AndroidDatePicker';
 import { getApiSettings } from './apiSettings';
+import { applyAppearance } from './applyAppearance';
 import AuthenticatedImage from './AuthenticatedImage';
 import { createCameraPermission } from './cameraPermission';
 import { createConnectivity } from './connectivity';
@@ -28,6 +29,7 @@ export function createNativeServices(): DeviceServices {
     imagePicker,
     documentPicker,
     printer,
+    applyAppearance,
     createUploadFormData,
     shareTextFile,
     AuthenticatedImage,
