@@ -1,4 +1,85 @@
-// STUB
-import type { Route } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { createListSchema, idParamsSchema, noContentSchema } from '../../http/schemas.js';
+import { createRoom, deleteRoom, updateRoom } from './roomService.js';
+import {
+  roomFieldsSchema,
+  roomInputSchema,
+  venueFieldsSchema,
+  venueInputSchema,
+  venueSchema,
+} from './venueSchemas.js';
+import { createVenue, deleteVenue, listVenues, updateVenue } from './venueService.js';
 
-export const venueRoutes: Route[] = [];
+export const venueRoutes = [
+  defineRoute({
+    operationId: 'listVenues',
+    summary: "List a center's venues with their rooms",
+    method: 'get',
+    path: '/centers/:id/venues',
+    params: idParamsSchema,
+    response: createListSchema(venueSchema),
+    handle: ({ context, params }) => listVenues(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'createVenue',
+    summary: 'Add a venue to a center',
+    method: 'post',
+    path: '/centers/:id/venues',
+    params: idParamsSchema,
+    body: venueInputSchema,
+    status: 201,
+    response: venueFieldsSchema,
+    handle: ({ context, params, body }) => createVenue(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateVenue',
+    summary: "Change a venue's name or address",
+    method: 'patch',
+    path: '/venues/:id',
+    params: idParamsSchema,
+    body: venueInputSchema.partial(),
+    response: venueFieldsSchema,
+    handle: ({ context, params, body }) => updateVenue(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteVenue',
+    summary: 'Delete a venue and its rooms, or archive them when they have exams',
+    method: 'delete',
+    path: '/venues/:id',
+    params: idParamsSchema,
+    status: 204,
+    response: noContentSchema,
+    handle: ({ context, params }) => deleteVenue(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'createRoom',
+    summary: 'Add a room to a venue',
+    method: 'post',
+    path: '/venues/:id/rooms',
+    params: idParamsSchema,
+    body: roomInputSchema,
+    status: 201,
+    response: roomFieldsSchema,
+    handle: ({ context, params, body }) => createRoom(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateRoom',
+    summary: "Change a room's name or capacity",
+    method: 'patch',
+    path: '/rooms/:id',
+    params: idParamsSchema,
+    body: roomInputSchema.partial(),
+    response: roomFieldsSchema,
+    handle: ({ context, params, body }) => updateRoom(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteRoom',
+    summary: 'Delete a room, or archive it when it has exams',
+    method: 'delete',
+    path: '/rooms/:id',
+    params: idParamsSchema,
+    status: 204,
+    response: noContentSchema,
+    handle: ({ context, params }) => deleteRoom(context, params.id),
+  }),
+];

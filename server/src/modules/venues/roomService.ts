@@ -1,0 +1,78 @@
+import { and, count, desc, eq } from 'drizzle-orm';
+import type { RequestContext } from '../../context.js';
+import { runInTransaction, type Transaction } from '../../db/client.js';
+import { getSingleRow } from '../../db/rows.js';
+import { candidates, examProducts, exams, rooms, type Room } from '../../db/schema/index.js';
+import { ConflictError } from '../../http/errors.js';
+import { assertNoOpenExam, formatExamName, IS_OPEN_EXAM } from '../centers/openExams.js';
+import { lockManagedRoom, lockManagedVenue } from './venueAccess.js';
+import type { RoomInput } from './venueSchemas.js';
+
+export function createRoom(
+  { db, user }: RequestContext,
+  venueId: string,
+  input: RoomInput,
+): Promise<Room> {
+  return runInTransaction(db, async tx => {
+    await lockManagedVenue(tx, venueId, user.id);
+    return getSingleRow(
+      await tx
+        .insert(rooms)
+        .values({ ...input, venueId })
+        .returning(),
+    );
+  });
+}
+
+async function assertOpenExamsFit(tx: Transaction, room: Room, timeZone: string): Promise<void> {
+  const [largestExam] = await tx
+    .select({
+      id: exams.id,
+      title: examProducts.title,
+      startAt: exams.startAt,
+      candidateCount: count(),
+    })
+    .from(exams)
+    .innerJoin(examProducts, eq(examProducts.id, exams.productId))
+    .innerJoin(candidates, eq(candidates.examId, exams.id))
+    .where(and(eq(exams.roomId, room.id), IS_OPEN_EXAM))
+    .groupBy(exams.id, examProducts.id)
+    .orderBy(desc(count()))
+    .limit(1);
+  if (largestExam && largestExam.candidateCount > room.capacity) {
+    const message = `${formatExamName(largestExam, timeZone)} has ${largestExam.candidateCount} candidates in this room. Keep at least that many seats.`;
+    throw new ConflictError('capacity_below_candidate_count', message, {
+      examId: largestExam.id,
+      fieldErrors: { capacity: message },
+    });
+  }
+}
+
+export function updateRoom(
+  { db, user }: RequestContext,
+  roomId: string,
+  changes: Partial<RoomInput>,
+): Promise<Room> {
+  return runInTransaction(db, async tx => {
+    const { center, room } = await lockManagedRoom(tx, roomId, user.id);
+    const updatedRoom = { ...room, ...changes };
+    await assertOpenExamsFit(tx, updatedRoom, center.timezone);
+
+    await tx.update(rooms).set(updatedRoom).where(eq(rooms.id, roomId));
+    return updatedRoom;
+  });
+}
+
+export function deleteRoom({ db, user, clock }: RequestContext, roomId: string): Promise<void> {
+  return runInTransaction(db, async tx => {
+    const { center } = await lockManagedRoom(tx, roomId, user.id);
+    const isRoomExam = eq(exams.roomId, roomId);
+    await assertNoOpenExam(tx, 'room', isRoomExam, center.timezone);
+
+    if ((await tx.$count(exams, isRoomExam)) > 0) {
+      await tx.update(rooms).set({ archivedAt: clock.now() }).where(eq(rooms.id, roomId));
+    } else {
+      await tx.delete(rooms).where(eq(rooms.id, roomId));
+    }
+  });
+}
