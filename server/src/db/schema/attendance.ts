@@ -36,3 +36,6 @@ export const attendanceUpdates = pgTable(
   },
   table => [index().on(table.examId)],
 );
+
+export type AttendanceRecord = typeof attendanceUpdates.$inferSelect;
+export type AttendanceErrorCode = (typeof attendanceErrorCode.enumValues)[number];
