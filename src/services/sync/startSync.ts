@@ -1,6 +1,11 @@
-// STUB
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSessionStore } from '../../store/sessionStore';
 import type { QueryPersistence } from '../cache/queryPersistence';
 import type { KeyValueStorage, Unsubscribe } from '../device/types';
+import { startPrefetcher } from './prefetcher';
+import { createQueueStorage } from './queueStorage';
+import { createQueueWorker, type QueueWorker } from './queueWorker';
+import { openWriteQueue, type WriteQueue } from './writeQueue';
 
 export interface SyncOptions {
   storage: KeyValueStorage;
@@ -8,6 +13,59 @@ export interface SyncOptions {
   queryPersistence: QueryPersistence;
 }
 
-export async function startSync(_options: SyncOptions): Promise<Unsubscribe> {
-  return () => {};
+interface ActiveSync {
+  queue: WriteQueue;
+  worker: QueueWorker;
+}
+
+let activeSync: ActiveSync | undefined;
+
+export function getActiveSync(): ActiveSync {
+  if (!activeSync?.queue.isOpen()) {
+    throw new Error('The write queue requires a signed-in user');
+  }
+  return activeSync;
+}
+
+/** Loads the user's write queue, then sends and prefetches until the result is called. */
+export async function startSync({
+  storage,
+  userId,
+  queryPersistence,
+}: SyncOptions): Promise<Unsubscribe> {
+  const { session } = useSessionStore.getState();
+  const queue = openWriteQueue(createQueueStorage(storage, userId));
+  const worker = createQueueWorker(queue, queryPersistence);
+  const prefetcher = startPrefetcher();
+  activeSync = { queue, worker };
+
+  function runSync(): void {
+    void worker.flushAllExams().then(prefetcher.schedulePrefetch);
+  }
+
+  const subscriptions = [
+    onlineManager.subscribe(isOnline => isOnline && runSync()),
+    focusManager.subscribe(isFocused => isFocused && runSync()),
+  ];
+
+  function stopSync(): void {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    prefetcher.stop();
+    worker.stop();
+    queue.close();
+  }
+
+  try {
+    await queue.waitUntilLoaded();
+  } catch (error) {
+    stopSync();
+    throw error;
+  }
+  // A session that ended during the load could not call `stopSync` yet.
+  if (useSessionStore.getState().session === session) {
+    runSync();
+  } else {
+    stopSync();
+  }
+  return stopSync;
 }

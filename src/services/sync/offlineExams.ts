@@ -1,0 +1,99 @@
+// A failed fetch stays in its query's state, and the next run repeats it.
+import { noop, type InfiniteData } from '@tanstack/react-query';
+import { getServerTime } from '../../store/clockStore';
+import { getDisplayStatus, isAwaitingStart } from '../../utils/examStatus';
+import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import type { ResponseBody, Schemas } from '../api/types';
+import { closeoutQueries } from '../cache/closeoutQueries';
+import { flattenPages } from '../cache/pagination';
+import { queryClient } from '../cache/queryClient';
+import { currentUserQuery, examQueries } from '../cache/queryOptions';
+
+export const OFFLINE_WINDOW_HOURS = 48;
+
+const STALE_TIME_MS = 5 * MINUTE_MS;
+const LIST_FILTERS: Schemas['ExamFilter'][] = ['started', 'upcoming'];
+const COMPARED_FIELDS = ['status', 'startAt', 'candidateCount'] as const;
+
+type ExamSchedule = Pick<Schemas['Exam'], 'status' | 'startAt'>;
+type ExamPages = InfiniteData<ResponseBody<'GET /centers/{id}/exams'>>;
+
+function startsWithinWindow(exam: ExamSchedule, nowMs: number): boolean {
+  return Date.parse(exam.startAt) - nowMs <= OFFLINE_WINDOW_HOURS * HOUR_MS;
+}
+
+function isNeededOffline(exam: ExamSchedule, nowMs: number): boolean {
+  const status = getDisplayStatus(exam, nowMs);
+  return status === 'started' || (isAwaitingStart(status) && startsWithinWindow(exam, nowMs));
+}
+
+function needsNextPage({ pages }: ExamPages): boolean {
+  return pages.every(
+    ({ items, nextCursor }) =>
+      nextCursor !== null && items.every(exam => startsWithinWindow(exam, getServerTime())),
+  );
+}
+
+/** Loads pages until one ends after the offline window. Returns the cached list after a failure. */
+async function prefetchExamList(
+  centerId: string,
+  filter: Schemas['ExamFilter'],
+  canContinue: () => boolean,
+): Promise<Schemas['ExamSummary'][]> {
+  const listQuery = examQueries.createList(centerId, filter);
+  await queryClient.infiniteQuery({ ...listQuery, staleTime: STALE_TIME_MS }).catch(noop);
+  let state = queryClient.getQueryState(listQuery.queryKey);
+  while (canContinue() && state?.data && !state.error && needsNextPage(state.data)) {
+    // A fetch starts at the first page, so doubling keeps the request count linear.
+    const pages = 2 * state.data.pages.length;
+    await queryClient.infiniteQuery({ ...listQuery, staleTime: 0, pages }).catch(noop);
+    state = queryClient.getQueryState(listQuery.queryKey);
+  }
+  return state?.data ? flattenPages(state.data) : [];
+}
+
+async function prefetchExam(summary: Schemas['ExamSummary']): Promise<void> {
+  const examQuery = examQueries.createDetail(summary.id);
+  const cachedExam = queryClient.getQueryData(examQuery.queryKey);
+  const hasChanged = COMPARED_FIELDS.some(field => cachedExam?.[field] !== summary[field]);
+  const staleTime = hasChanged ? 0 : STALE_TIME_MS;
+
+  await Promise.all([
+    queryClient.query({ ...examQuery, staleTime }).catch(noop),
+    queryClient.query({ ...examQueries.createRoster(summary.id), staleTime }).catch(noop),
+  ]);
+  if (queryClient.getQueryData(examQuery.queryKey)?.actionWindows.noteIncidents) {
+    await queryClient
+      .query({
+        ...closeoutQueries.createIncidentNotes(summary.id),
+        staleTime,
+      })
+      .catch(noop);
+  }
+}
+
+/** Caches the exams of all the user's centers that are needed offline, one exam at a time. */
+export async function prefetchOfflineExams(canContinue: () => boolean): Promise<void> {
+  const memberships = queryClient.getQueryData(currentUserQuery.queryKey)?.memberships ?? [];
+  for (const filter of LIST_FILTERS) {
+    for (const { centerId } of memberships) {
+      const exams = canContinue() ? await prefetchExamList(centerId, filter, canContinue) : [];
+      for (const exam of exams) {
+        if (canContinue() && isNeededOffline(exam, getServerTime())) {
+          await prefetchExam(exam);
+        }
+      }
+    }
+  }
+}
+
+/** Returns the exams that are needed offline and cached with their roster, soonest first. */
+export function listOfflineExams(nowMs: number): Schemas['Exam'][] {
+  return queryClient
+    .getQueriesData({ queryKey: ['roster'] })
+    .flatMap(([[, examId], roster]) => {
+      const exam = queryClient.getQueryData(examQueries.createDetail(String(examId)).queryKey);
+      return roster && exam && isNeededOffline(exam, nowMs) ? exam : [];
+    })
+    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+}
