@@ -1,8 +1,11 @@
-import { and, eq, gte, inArray, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.js';
-import { candidates, voucherOrders, vouchers } from '../../db/schema/index.js';
+import { containsText } from '../../db/expressions.js';
+import { candidates, examProducts, exams, voucherOrders, vouchers } from '../../db/schema/index.js';
 import { getLocalDate } from '../../utils/time.js';
 import type { ExamAccess } from '../exams/examAccess.js';
+
+const EXPIRY_WARNING_DAYS = 30;
 
 export function belongsToCenter(db: Queryable, centerId: string): SQL {
   return inArray(
@@ -21,6 +24,37 @@ export function isAvailableForExam(db: Queryable, { exam, center }: ExamAccess):
     eq(vouchers.productId, exam.productId),
     eq(vouchers.state, 'not_scheduled'),
     gte(vouchers.expiresAt, getLocalDate(exam.startAt, center.timezone)),
+  );
+}
+
+/** Builds the condition for unassigned vouchers that expire within 30 days of the date `today`. */
+export function isExpiringSoon(today: string): SQL<boolean> {
+  return sql`(${vouchers.state} = 'not_scheduled'
+    and ${vouchers.expiresAt} between ${today} and ${today}::date + ${EXPIRY_WARNING_DAYS}::integer)`;
+}
+
+export function matchesVoucherSearch(
+  db: Queryable,
+  centerId: string,
+  search: string | undefined,
+): SQL | undefined {
+  if (!search) {
+    return undefined;
+  }
+  const productIds = db
+    .select({ id: examProducts.id })
+    .from(examProducts)
+    .where(containsText(examProducts.title, search));
+  const candidateIds = db
+    .select({ id: candidates.id })
+    .from(candidates)
+    .innerJoin(exams, and(eq(exams.id, candidates.examId), eq(exams.centerId, centerId)))
+    .where(containsText(candidates.name, search));
+  return or(
+    inArray(vouchers.productId, productIds),
+    // Codes have no accents, and `unaccent` would dominate the cost of scanning a center's vouchers.
+    sql`strpos(lower(${vouchers.code}), lower(${search})) > 0`,
+    inArray(vouchers.candidateId, candidateIds),
   );
 }
 

@@ -1,4 +1,136 @@
-// STUB
-import type { Route } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { listEligibleCandidates } from './eligibleCandidateService.js';
+import { assignExamVouchers, assignVoucher, unassignVoucher } from './voucherAssignmentService.js';
+import { countVouchers, getVoucherAvailability } from './voucherCountService.js';
+import { getVoucherDetail } from './voucherDetails.js';
+import { listExpiringVouchers, listVouchers } from './voucherListService.js';
+import { createVoucherOrder, listVoucherOrders } from './voucherOrderService.js';
+import {
+  assignmentBodySchema,
+  bulkAssignmentBodySchema,
+  bulkAssignmentResultSchema,
+  eligibleCandidateQuerySchema,
+  eligibleCandidateSchema,
+  pageQuerySchema,
+  voucherAvailabilitySchema,
+  voucherCountsSchema,
+  voucherListQuerySchema,
+  voucherOrderBodySchema,
+  voucherOrderSchema,
+  voucherSchema,
+  voucherSearchQuerySchema,
+} from './voucherSchemas.js';
 
-export const voucherRoutes: Route[] = [];
+export const voucherRoutes = [
+  defineRoute({
+    operationId: 'listVouchers',
+    summary: "List a center's vouchers by product and expiry date",
+    method: 'get',
+    path: '/centers/:id/vouchers',
+    params: idParamsSchema,
+    query: voucherListQuerySchema,
+    response: createPageSchema(voucherSchema),
+    handle: ({ context, params, query }) => listVouchers(context, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'listExpiringVouchers',
+    summary: "List a center's unassigned vouchers that expire within 30 days",
+    method: 'get',
+    path: '/centers/:id/expiring-vouchers',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(voucherSchema),
+    handle: ({ context, params, query }) => listExpiringVouchers(context, params.id, query.cursor),
+  }),
+  defineRoute({
+    operationId: 'countVouchers',
+    summary: "Count a center's vouchers for each state and product",
+    method: 'get',
+    path: '/centers/:id/voucher-counts',
+    params: idParamsSchema,
+    query: voucherSearchQuerySchema,
+    response: voucherCountsSchema,
+    handle: ({ context, params, query }) => countVouchers(context, params.id, query.search),
+  }),
+  defineRoute({
+    operationId: 'listVoucherOrders',
+    summary: "List a center's voucher orders, latest first",
+    method: 'get',
+    path: '/centers/:id/voucher-orders',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(voucherOrderSchema),
+    handle: ({ context, params, query }) => listVoucherOrders(context, params.id, query.cursor),
+  }),
+  defineRoute({
+    operationId: 'createVoucherOrder',
+    summary: 'Order vouchers from the awarding body',
+    method: 'post',
+    path: '/centers/:id/voucher-orders',
+    params: idParamsSchema,
+    body: voucherOrderBodySchema,
+    status: 201,
+    response: voucherOrderSchema,
+    handle: ({ context, params, body }) => createVoucherOrder(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getVoucher',
+    summary: 'Get a voucher',
+    method: 'get',
+    path: '/vouchers/:id',
+    params: idParamsSchema,
+    response: voucherSchema,
+    handle: ({ context, params }) => getVoucherDetail(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listEligibleCandidates',
+    summary: 'List the candidates to whom a voucher can be assigned',
+    method: 'get',
+    path: '/vouchers/:id/eligible-candidates',
+    params: idParamsSchema,
+    query: eligibleCandidateQuerySchema,
+    response: createPageSchema(eligibleCandidateSchema),
+    handle: ({ context, params, query }) => listEligibleCandidates(context, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'assignVoucher',
+    summary: 'Assign a voucher to a candidate',
+    method: 'put',
+    path: '/vouchers/:id/assignment',
+    params: idParamsSchema,
+    body: assignmentBodySchema,
+    response: voucherSchema,
+    handle: ({ context, params, body }) => assignVoucher(context, params.id, body.candidateId),
+  }),
+  defineRoute({
+    operationId: 'unassignVoucher',
+    summary: "Release a voucher before its candidate's exam starts",
+    method: 'delete',
+    path: '/vouchers/:id/assignment',
+    params: idParamsSchema,
+    response: voucherSchema,
+    handle: ({ context, params }) => unassignVoucher(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getVoucherAvailability',
+    summary: 'Count the vouchers that an exam requires and those that it can use',
+    method: 'get',
+    path: '/exams/:id/voucher-availability',
+    params: idParamsSchema,
+    response: voucherAvailabilitySchema,
+    handle: ({ context, params }) => getVoucherAvailability(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'assignExamVouchers',
+    summary: "Assign vouchers to an exam's candidates without one, earliest expiry first",
+    method: 'post',
+    path: '/exams/:id/voucher-assignments',
+    params: idParamsSchema,
+    body: bulkAssignmentBodySchema,
+    response: bulkAssignmentResultSchema,
+    handle: ({ context, params, body }) =>
+      assignExamVouchers(context, params.id, body.candidateIds),
+  }),
+];
