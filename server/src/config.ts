@@ -4,7 +4,7 @@ const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-const configSchema = databaseConfigSchema.extend({
+const serverConfigSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
@@ -13,10 +13,30 @@ const configSchema = databaseConfigSchema.extend({
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  STORAGE_DIRECTORY: z.string().min(1),
 });
 
-export type Config = z.output<typeof configSchema>;
+const diskConfigSchema = z.object({
+  STORAGE_DIRECTORY: z.string('is not set, and neither is S3_BUCKET').min(1),
+});
+
+const s3ConfigSchema = z
+  .object({
+    S3_BUCKET: z.string(),
+    S3_REGION: z.string().min(1),
+    /** The address of an S3-compatible server. Without it, the bucket is on AWS. */
+    S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+    /** Without the two keys, the AWS SDK uses its default credential providers. */
+    S3_ACCESS_KEY_ID: z.string().min(1).optional(),
+    S3_SECRET_ACCESS_KEY: z.string().min(1).optional(),
+  })
+  .refine(config => Boolean(config.S3_ACCESS_KEY_ID) === Boolean(config.S3_SECRET_ACCESS_KEY), {
+    path: ['S3_ACCESS_KEY_ID'],
+    error: 'must be set together with S3_SECRET_ACCESS_KEY',
+  });
+
+export type S3Config = z.output<typeof s3ConfigSchema>;
+export type StorageConfig = z.output<typeof diskConfigSchema> | S3Config;
+export type Config = z.output<typeof serverConfigSchema> & StorageConfig;
 
 function parseEnvironment<Settings>(
   schema: z.ZodType<Settings>,
@@ -32,8 +52,10 @@ function parseEnvironment<Settings>(
   return result.data;
 }
 
+/** `S3_BUCKET` takes precedence over `STORAGE_DIRECTORY`. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseEnvironment(configSchema, environment);
+  const storageConfigSchema = environment.S3_BUCKET ? s3ConfigSchema : diskConfigSchema;
+  return parseEnvironment(serverConfigSchema.and(storageConfigSchema), environment);
 }
 
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -3,7 +3,7 @@ import type { Dependencies } from './context.js';
 import { createDatabase } from './db/client.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
-import { createDiskFileStore } from './storage/diskFileStore.js';
+import { createFileStore } from './storage/createFileStore.js';
 import { systemClock } from './utils/time.js';
 
 export async function createDependencies(config: Config): Promise<Dependencies> {
@@ -11,7 +11,7 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
   return {
     db: createDatabase(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    fileStore: await createDiskFileStore(config.STORAGE_DIRECTORY),
+    fileStore: await createFileStore(config),
     clock: systemClock,
     logger,
     config,
