@@ -1,5 +1,6 @@
 import { useSessionStore, type Session } from '../store/sessionStore';
 import { logError } from '../utils/logError';
+import { startPageUploads } from './answerSheets/startPageUploads';
 import { sendRequest } from './api/client';
 import { RequestError } from './api/RequestError';
 import type { Schemas } from './api/types';
@@ -36,6 +37,7 @@ function revokeToken(token: string): void {
 export function createSessionManager({
   tokenStorage,
   keyValueStorage: storage,
+  createUploadFormData,
 }: DeviceServices): SessionManager {
   let stopCallbacks: Unsubscribe[] = [];
 
@@ -45,6 +47,9 @@ export function createSessionManager({
     queryClient.setQueryData(currentUserQuery.queryKey, user);
     useSessionStore.setState({ session, hasExpired: false });
     stopCallbacks.push(await startSync({ storage, userId: session.userId, queryPersistence }));
+    stopCallbacks.push(
+      await startPageUploads({ storage, createUploadFormData, userId: session.userId }),
+    );
   }
 
   function stopSession(hasExpired: boolean): void {

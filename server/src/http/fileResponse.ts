@@ -7,6 +7,8 @@ import { z } from 'zod';
 /** The result of a route that returns a page, document or file instead of JSON. */
 export const fileResponseSchema = z.object({
   content: z.union([z.string(), z.instanceof(Readable)]),
+  /** The length of a stream, which clients need to show progress. */
+  sizeBytes: z.number().optional(),
   /** Makes the response a download with this name. */
   fileName: z.string().optional(),
   /** Overrides the route's status, for an HTML page that reports a failure. */
@@ -28,6 +30,9 @@ export async function sendFileResponse(
   if (typeof file.content === 'string') {
     response.send(file.content);
     return;
+  }
+  if (file.sizeBytes !== undefined) {
+    response.setHeader('Content-Length', file.sizeBytes);
   }
   try {
     await pipeline(file.content, response);
