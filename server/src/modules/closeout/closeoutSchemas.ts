@@ -15,7 +15,7 @@ export const closeoutInputSchema = z
     irregularities: notesSchema.default(''),
     incident: z.boolean(),
     incidentNotes: notesSchema.default(''),
-    signatureConfirmed: z.boolean().refine(Boolean, 'Confirm that the report is accurate.'),
+    signatureConfirmed: z.boolean().refine(Boolean, 'Confirm that the report is complete and true.'),
   })
   .refine(({ actualStart, actualEnd }) => actualEnd > actualStart, {
     path: ['actualEnd'],
