@@ -14,16 +14,18 @@ export const closeoutInputSchema = z
     actualEnd: timestampSchema,
     irregularities: notesSchema.default(''),
     incident: z.boolean(),
-    incidentNotes: notesSchema.default(''),
-    signatureConfirmed: z.boolean().refine(Boolean, 'Confirm that the report is complete and true.'),
+    incidentNotes: notesSchema
+      .default('')
+      .meta({
+        description: 'Required for an incident, unless the exam has a timestamped incident note.',
+      }),
+    signatureConfirmed: z
+      .boolean()
+      .refine(Boolean, 'Confirm that the report is complete and true.'),
   })
   .refine(({ actualStart, actualEnd }) => actualEnd > actualStart, {
     path: ['actualEnd'],
     message: 'The end must be after the start.',
-  })
-  .refine(({ incident, incidentNotes }) => !incident || incidentNotes !== '', {
-    path: ['incidentNotes'],
-    message: 'Describe the incident.',
   })
   .meta({ id: 'CloseoutInput' });
 export type CloseoutInput = z.infer<typeof closeoutInputSchema>;

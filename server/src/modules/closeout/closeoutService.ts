@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Queryable, type Transaction } from '../../db/client.js';
-import { candidates, closeoutReports, exams } from '../../db/schema/index.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { candidates, closeoutReports, exams, incidentNotes } from '../../db/schema/index.js';
+import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { formatCount } from '../../utils/text.js';
 import { getExamAccess, lockExam } from '../exams/examAccess.js';
 import { assertActionAllowed, requireActionWindow } from '../exams/examGuards.js';
@@ -52,6 +52,21 @@ async function assertAttendanceComplete(tx: Transaction, examId: string): Promis
   }
 }
 
+/** A timestamped incident note of the exam also counts as a description. */
+async function assertIncidentDescribed(
+  tx: Transaction,
+  examId: string,
+  input: CloseoutInput,
+): Promise<void> {
+  if (!input.incident || input.incidentNotes !== '') {
+    return;
+  }
+  const noteCount = await tx.$count(incidentNotes, eq(incidentNotes.examId, examId));
+  if (noteCount === 0) {
+    throw new FieldError('incidentNotes', 'incident_notes_required', 'Describe the incident.');
+  }
+}
+
 async function insertReport(
   tx: Transaction,
   context: RequestContext,
@@ -86,6 +101,7 @@ export function submitCloseout(
       return loadCloseout(tx, examId);
     }
 
+    await assertIncidentDescribed(tx, examId, input);
     const isAddendum = isClosedOut(access, now);
     if (!isAddendum) {
       assertActionAllowed('closeOut', access, now);

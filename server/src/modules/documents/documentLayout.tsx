@@ -7,7 +7,8 @@ import { formatExamDetails } from '../exams/examDescription.js';
 import type { DocumentData } from './documentData.js';
 
 // `@page` has no inline form. A renderer that ignores it uses its own margins and no page numbers.
-const PAGE_RULE = `@page { margin: 14mm; @bottom-right {
+const PAGE_MARGIN_RULE = '@page { margin: 14mm }';
+const PAGE_NUMBER_RULE = `@page { @bottom-right {
   content: "Page " counter(page) " of " counter(pages); font: 8pt ${SYSTEM_FONT_STACK};
 } }`;
 
@@ -63,13 +64,18 @@ export function DocumentHeader({ title, data }: { title: string; data: DocumentD
   );
 }
 
-export function renderDocument(title: string, content: ComponentChildren): string {
+export function renderDocument(
+  title: string,
+  content: ComponentChildren,
+  { hasPageNumbers = true } = {},
+): string {
+  const pageRules = PAGE_MARGIN_RULE + (hasPageNumbers ? PAGE_NUMBER_RULE : '');
   return renderHtmlDocument(
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <title>{title}</title>
-        <style dangerouslySetInnerHTML={{ __html: PAGE_RULE }} />
+        <style dangerouslySetInnerHTML={{ __html: pageRules }} />
       </head>
       <body style={styles.body}>{content}</body>
     </html>,

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from 'preact';
 import type { Candidate } from '../../db/schema/index.js';
-import { formatClockTime, formatExamDateTime } from '../../utils/time.js';
+import { formatClockTime, formatExamDate, formatExamDateTime } from '../../utils/time.js';
 import type { Closeout, CloseoutReport } from '../closeout/closeoutSchemas.js';
 import type { IncidentNote } from '../incidents/incidentSchemas.js';
 import type { DocumentData } from './documentData.js';
@@ -32,6 +32,7 @@ function Section({ title, children }: { title: string; children: ComponentChildr
 }
 
 function ReportDetails({ report, timeZone }: { report: CloseoutReport; timeZone: string }): VNode {
+  const incidentSummary = report.incidentNotes || 'See the incident notes.';
   const signature = (
     <>
       <b>
@@ -46,7 +47,7 @@ function ReportDetails({ report, timeZone }: { report: CloseoutReport; timeZone:
         { label: 'Started', value: formatExamDateTime(report.actualStart, timeZone) },
         { label: 'Ended', value: formatExamDateTime(report.actualEnd, timeZone) },
         { label: 'Irregularities', value: report.irregularities || 'None' },
-        { label: 'Incidents', value: report.incident ? report.incidentNotes : 'None' },
+        { label: 'Incidents', value: report.incident ? incidentSummary : 'None' },
         { label: 'Signature', value: signature },
         { label: 'Submitted', value: formatExamDateTime(report.submittedAt, timeZone) },
       ]}
@@ -62,7 +63,7 @@ function NoteDetails({ notes, timeZone }: { notes: IncidentNote[]; timeZone: str
         <bdi>{note.text}</bdi>
         <br />
         <small style={documentStyles.secondary}>
-          <bdi>{note.recordedByName}</bdi>
+          <bdi>{note.recordedByName}</bdi> · {formatExamDate(note.recordedAt, timeZone)}
           {note.isAddendum && ' · Addendum, received after the closeout'}
         </small>
       </>

@@ -45,5 +45,6 @@ export function renderDoorNotice(data: DocumentData): string {
         </tr>
       </table>
     </div>,
+    { hasPageNumbers: false },
   );
 }
