@@ -1,0 +1,54 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
+import { candidates, type Candidate } from '../../db/schema/index.js';
+import { FieldError } from '../../http/errors.js';
+import { formatCount } from '../../utils/text.js';
+import { getExamDescription } from '../exams/examDescription.js';
+import { assertActionAllowed } from '../exams/examGuards.js';
+import type { CandidateAccess } from './candidateAccess.js';
+import type { SeatingChange } from './candidateEditSchemas.js';
+
+async function assertSeatExists(
+  tx: Transaction,
+  examId: string,
+  seatNumber: number,
+): Promise<void> {
+  const { room } = await getExamDescription(tx, examId);
+  if (seatNumber > room.capacity) {
+    const message = `${room.name} has only ${formatCount(room.capacity, 'seat')}.`;
+    throw new FieldError('seatNumber', 'seat_out_of_range', message);
+  }
+}
+
+/** Updates both rows in one statement, at whose end the unique constraint is checked. */
+async function swapSeats(tx: Transaction, candidate: Candidate, seatNumber: number): Promise<void> {
+  await tx
+    .update(candidates)
+    .set({
+      seatNumber: sql`case when ${candidates.id} = ${candidate.id}
+        then ${seatNumber}::integer else ${candidate.seatNumber}::integer end`,
+    })
+    .where(
+      and(
+        eq(candidates.examId, candidate.examId),
+        inArray(candidates.seatNumber, [candidate.seatNumber, seatNumber]),
+      ),
+    );
+}
+
+export async function changeSeating(
+  tx: Transaction,
+  access: CandidateAccess,
+  { seatNumber, extraTimeMin }: SeatingChange,
+  now: Date,
+): Promise<void> {
+  assertActionAllowed('changeSeating', access, now);
+  const { candidate } = access;
+  if (seatNumber !== undefined && seatNumber !== candidate.seatNumber) {
+    await assertSeatExists(tx, candidate.examId, seatNumber);
+    await swapSeats(tx, candidate, seatNumber);
+  }
+  if (extraTimeMin !== undefined) {
+    await tx.update(candidates).set({ extraTimeMin }).where(eq(candidates.id, candidate.id));
+  }
+}
