@@ -1,4 +1,29 @@
-// STUB
-export default function CloseoutScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import FormBoundary from '../../components/FormBoundary';
+import { useExam } from '../../hooks/queries/useExams';
+import { useRoster } from '../../hooks/queries/useRoster';
+import type { ScreenProps } from '../../navigation/types';
+import { combineQueries } from '../../utils/queryState';
+import CloseoutForm from './CloseoutForm';
+
+export default function CloseoutScreen({
+  route,
+  navigation,
+}: ScreenProps<'Closeout'>): ReactElement {
+  const { t } = useTranslation();
+  const { examId } = route.params;
+  const query = combineQueries(useExam(examId), useRoster(examId));
+
+  return (
+    <FormBoundary title={t('closeout.title')} query={query}>
+      {([exam, roster]) => (
+        <CloseoutForm
+          exam={exam}
+          roster={roster}
+          onSubmitted={() => navigation.replace('CloseoutReport', { examId })}
+        />
+      )}
+    </FormBoundary>
+  );
 }
