@@ -7,11 +7,16 @@ import type {
 import type { Schemas } from '../api/types';
 import { queryClient } from '../cache/queryClient';
 import { examQueries } from '../cache/queryOptions';
-import { createItemBase, createOperation, updateExamQueue } from './queueActions';
+import {
+  createItemBase,
+  createOperation,
+  updateExamQueue,
+  type ExamReference,
+} from './queueActions';
 import { applyPendingMarks, removeAnsweredConflicts } from './queueRules';
 
 function createMark(
-  exam: Schemas['Exam'],
+  exam: ExamReference,
   candidate: Schemas['Candidate'],
   attendance: MarkedAttendance,
 ): QueuedMark {
@@ -37,7 +42,7 @@ function enqueueMarks(
 
 /** Does nothing when the candidate already has `attendance`. Rejects when storage fails. */
 export function markCandidate(
-  exam: Schemas['Exam'],
+  exam: ExamReference,
   displayedCandidate: Schemas['Candidate'],
   attendance: MarkedAttendance,
 ): Promise<void> {
@@ -50,7 +55,7 @@ export function markCandidate(
 
 /** Marks every candidate who is unmarked now, which can be fewer than a dialog has shown. */
 export function markRemainingCandidates(
-  exam: Schemas['Exam'],
+  exam: ExamReference,
   attendance: MarkedAttendance,
 ): Promise<void> {
   const { queryKey } = examQueries.createRoster(exam.id);

@@ -16,6 +16,7 @@ const LIST_FILTERS: Schemas['ExamFilter'][] = ['started', 'upcoming'];
 const COMPARED_FIELDS = ['status', 'startAt', 'candidateCount'] as const;
 
 type ExamSchedule = Pick<Schemas['Exam'], 'status' | 'startAt'>;
+type ListQuery = ReturnType<typeof examQueries.createList>;
 type ExamPages = InfiniteData<ResponseBody<'GET /centers/{id}/exams'>>;
 
 function startsWithinWindow(exam: ExamSchedule, nowMs: number): boolean {
@@ -34,13 +35,21 @@ function needsNextPage({ pages }: ExamPages): boolean {
   );
 }
 
-/** Loads pages until one ends after the offline window. Returns the cached list after a failure. */
-async function prefetchExamList(
-  centerId: string,
-  filter: Schemas['ExamFilter'],
-  canContinue: () => boolean,
-): Promise<Schemas['ExamSummary'][]> {
-  const listQuery = examQueries.createList(centerId, filter);
+/** Returns the started lists of all the user's centers, then their upcoming lists. */
+function createListQueries(): ListQuery[] {
+  const memberships = queryClient.getQueryData(currentUserQuery.queryKey)?.memberships ?? [];
+  return LIST_FILTERS.flatMap(filter =>
+    memberships.map(({ centerId }) => examQueries.createList(centerId, filter)),
+  );
+}
+
+function listNeededExams({ queryKey }: ListQuery, nowMs: number): Schemas['ExamSummary'][] {
+  const data = queryClient.getQueryData(queryKey);
+  return data ? flattenPages(data).filter(exam => isNeededOffline(exam, nowMs)) : [];
+}
+
+/** Loads pages until one ends after the offline window. */
+async function prefetchExamList(listQuery: ListQuery, canContinue: () => boolean): Promise<void> {
   await queryClient.infiniteQuery({ ...listQuery, staleTime: STALE_TIME_MS }).catch(noop);
   let state = queryClient.getQueryState(listQuery.queryKey);
   while (canContinue() && state?.data && !state.error && needsNextPage(state.data)) {
@@ -49,7 +58,6 @@ async function prefetchExamList(
     await queryClient.infiniteQuery({ ...listQuery, staleTime: 0, pages }).catch(noop);
     state = queryClient.getQueryState(listQuery.queryKey);
   }
-  return state?.data ? flattenPages(state.data) : [];
 }
 
 async function prefetchExam(summary: Schemas['ExamSummary']): Promise<void> {
@@ -74,14 +82,13 @@ async function prefetchExam(summary: Schemas['ExamSummary']): Promise<void> {
 
 /** Caches the exams of all the user's centers that are needed offline, one exam at a time. */
 export async function prefetchOfflineExams(canContinue: () => boolean): Promise<void> {
-  const memberships = queryClient.getQueryData(currentUserQuery.queryKey)?.memberships ?? [];
-  for (const filter of LIST_FILTERS) {
-    for (const { centerId } of memberships) {
-      const exams = canContinue() ? await prefetchExamList(centerId, filter, canContinue) : [];
-      for (const exam of exams) {
-        if (canContinue() && isNeededOffline(exam, getServerTime())) {
-          await prefetchExam(exam);
-        }
+  for (const listQuery of createListQueries()) {
+    if (canContinue()) {
+      await prefetchExamList(listQuery, canContinue);
+    }
+    for (const exam of listNeededExams(listQuery, getServerTime())) {
+      if (canContinue()) {
+        await prefetchExam(exam);
       }
     }
   }
@@ -89,11 +96,9 @@ export async function prefetchOfflineExams(canContinue: () => boolean): Promise<
 
 /** Returns the exams that are needed offline and cached with their roster, soonest first. */
 export function listOfflineExams(nowMs: number): Schemas['Exam'][] {
-  return queryClient
-    .getQueriesData({ queryKey: ['roster'] })
-    .flatMap(([[, examId], roster]) => {
-      const exam = queryClient.getQueryData(examQueries.createDetail(String(examId)).queryKey);
-      return roster && exam && isNeededOffline(exam, nowMs) ? exam : [];
-    })
+  const summaries = createListQueries().flatMap(listQuery => listNeededExams(listQuery, nowMs));
+  return [...new Set(summaries.map(summary => summary.id))]
+    .filter(examId => queryClient.getQueryData(examQueries.createRoster(examId).queryKey))
+    .flatMap(examId => queryClient.getQueryData(examQueries.createDetail(examId).queryKey) ?? [])
     .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
 }

@@ -1,7 +1,6 @@
 import { getServerTime } from '../../store/clockStore';
 import { selectIsOnline, useConnectivityStore } from '../../store/connectivityStore';
 import {
-  hasConflict,
   isRefused,
   type CloseoutInput,
   type QueuedCloseout,
@@ -12,9 +11,12 @@ import {
 import { createId } from '../../utils/createId';
 import { RequestError } from '../api/RequestError';
 import type { Schemas } from '../api/types';
+import { isBlockedByConflict } from './queueRules';
 import { getActiveSync } from './startSync';
 
 const CONFLICT_STATUS = 409;
+
+export type ExamReference = Pick<Schemas['Exam'], 'id' | 'product' | 'timezone'>;
 
 export type QueueOutcome =
   | { status: 'sent' }
@@ -25,7 +27,7 @@ export function createOperation(): Pick<QueueItem, 'operationId' | 'recordedAt'>
   return { operationId: createId(), recordedAt: new Date(getServerTime()).toISOString() };
 }
 
-export function createItemBase(exam: Schemas['Exam']): QueueItemBase {
+export function createItemBase(exam: ExamReference): QueueItemBase {
   return {
     ...createOperation(),
     examId: exam.id,
@@ -46,7 +48,7 @@ export async function updateExamQueue(
 
 /** Replaces the exam's refused closeouts. Resolves once stored; rejects when storage fails. */
 export async function enqueueCloseout(
-  exam: Schemas['Exam'],
+  exam: ExamReference,
   report: CloseoutInput,
 ): Promise<QueuedCloseout> {
   const closeout: QueuedCloseout = { ...createItemBase(exam), kind: 'closeout', report };
@@ -58,7 +60,7 @@ export async function enqueueCloseout(
 
 /** Resolves once stored; rejects when storage fails. */
 export async function enqueueIncidentNote(
-  exam: Schemas['Exam'],
+  exam: ExamReference,
   text: string,
 ): Promise<QueuedIncidentNote> {
   const note: QueuedIncidentNote = { ...createItemBase(exam), kind: 'incidentNote', text };
@@ -71,8 +73,8 @@ export async function waitForOutcome({ operationId, examId }: QueueItem): Promis
   const { queue, worker } = getActiveSync();
   await worker.flushExam(examId);
 
-  const examItems = queue.getItems().filter(item => item.examId === examId);
-  const storedItem = examItems.find(item => item.operationId === operationId);
+  const items = queue.getItems();
+  const storedItem = items.find(item => item.operationId === operationId);
   if (!storedItem) {
     return { status: 'sent' };
   }
@@ -80,7 +82,7 @@ export async function waitForOutcome({ operationId, examId }: QueueItem): Promis
     const { status, ...body } = storedItem.refusal;
     return { status: 'refused', error: new RequestError(status ?? CONFLICT_STATUS, body) };
   }
-  if (examItems.some(hasConflict)) {
+  if (isBlockedByConflict(storedItem, items)) {
     return { status: 'pending', reason: 'conflict' };
   }
   const isOnline = selectIsOnline(useConnectivityStore.getState());

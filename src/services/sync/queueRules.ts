@@ -18,10 +18,14 @@ export type Batch =
 /** By `operationId`: null for an item that the server accepted, or why it did not. */
 export type BatchOutcomes = Map<string, Pick<QueuedMark, 'refusal' | 'conflict'> | null>;
 
+/** A closeout waits while its exam has an unanswered conflict among `items`. */
+export function isBlockedByConflict({ kind, examId }: QueueItem, items: QueueItem[]): boolean {
+  return kind === 'closeout' && items.some(item => item.examId === examId && hasConflict(item));
+}
+
 /** Returns undefined when the exam has nothing that can be sent. */
 export function selectNextBatch(items: QueueItem[], examId: string): Batch | undefined {
-  const examItems = items.filter(item => item.examId === examId);
-  const pendingItems = examItems.filter(isPending);
+  const pendingItems = items.filter(item => item.examId === examId && isPending(item));
   const nextDocument = pendingItems.find(item => item.kind !== 'attendance');
   // A closeout locks attendance, so later marks, such as the answer to a conflict, go before it.
   const endIndex =
@@ -31,8 +35,7 @@ export function selectNextBatch(items: QueueItem[], examId: string): Batch | und
   if (marks.length > 0) {
     return { kind: 'attendance', examId, marks: marks.slice(0, MAX_MARKS_PER_REQUEST) };
   }
-  const isBlocked = nextDocument?.kind === 'closeout' && examItems.some(hasConflict);
-  return isBlocked ? undefined : nextDocument;
+  return nextDocument && isBlockedByConflict(nextDocument, items) ? undefined : nextDocument;
 }
 
 function indexLastMarks(items: QueueItem[]): Map<string, QueuedMark> {

@@ -12,7 +12,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 /** A flush resolves when nothing more can be sent, or when an attempt has failed. */
 export interface QueueWorker {
   flushExam(examId: string): Promise<void>;
-  /** Also resets the backoff. */
+  /** Also resets the backoff and the errors of earlier attempts. */
   flushAllExams(): Promise<void>;
   stop(): void;
 }
@@ -85,6 +85,7 @@ export function createQueueWorker(
     flushExam,
     async flushAllExams() {
       retryDelaysMs.clear();
+      useQueueStore.setState({ sendErrors: {} });
       const examIds = new Set(queue.getItems().map(item => item.examId));
       await Promise.all(Array.from(examIds, flushExam));
     },

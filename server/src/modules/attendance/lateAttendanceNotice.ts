@@ -1,28 +1,12 @@
-import { and, eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
-import { memberships, users } from '../../db/schema/index.js';
-import { enqueueNotices } from '../../mail/outbox.js';
 import { formatCount } from '../../utils/text.js';
 import { formatClockTime } from '../../utils/time.js';
+import { enqueueManagerNotice } from '../backOffice/staffNotices.js';
 import type { ExamAccess } from '../exams/examAccess.js';
 import { formatExamDetails, getExamDescription } from '../exams/examDescription.js';
 import { getActorName } from '../users/userService.js';
 import { listLastUpdates, type DecidedBatch } from './attendanceRules.js';
-
-function listManagers(tx: Transaction, centerId: string): Promise<{ email: string }[]> {
-  return tx
-    .select({ email: users.email })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.centerId, centerId),
-        eq(memberships.role, 'manager'),
-        eq(memberships.status, 'active'),
-      ),
-    );
-}
 
 /** Omits a refused update that its author replaced later in the batch. */
 function formatLateUpdates({ updates, candidatesById }: DecidedBatch, timeZone: string): string[] {
@@ -34,7 +18,7 @@ function formatLateUpdates({ updates, candidatesById }: DecidedBatch, timeZone: 
   });
 }
 
-/** Tells the center's managers about the updates of `batch` that the closeout made too late. */
+/** Queues mail to the manager about the updates of `batch` that were refused after the closeout. */
 export async function enqueueLateAttendanceNotices(
   tx: Transaction,
   context: RequestContext,
@@ -45,8 +29,7 @@ export async function enqueueLateAttendanceNotices(
   if (lines.length === 0) {
     return;
   }
-  const notice = {
-    replyTo: context.user.email,
+  await enqueueManagerNotice(tx, exam, {
     subject: `Attendance arrived after closeout: ${product.title}`,
     heading: 'Attendance arrived after closeout',
     paragraphs: [
@@ -55,10 +38,5 @@ export async function enqueueLateAttendanceNotices(
       'If the attendance on record is wrong, ask the awarding body to correct it.',
     ],
     details: formatExamDetails(await getExamDescription(tx, exam.id)),
-  };
-  const managers = await listManagers(tx, center.id);
-  await enqueueNotices(
-    tx,
-    managers.map(({ email }) => ({ ...notice, to: email })),
-  );
+  });
 }

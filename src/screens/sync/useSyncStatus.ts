@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import {
+  hasConflict,
+  selectPendingCount,
+  selectUnresolvedCount,
+  useQueueStore,
+} from '../../store/queueStore';
+import type { Tone } from '../../theme';
+
+/** Summarizes the write queue in one line. */
+export function useSyncStatus(): { message: string; tone: Tone } {
+  const { t } = useTranslation();
+  const pendingCount = useQueueStore(selectPendingCount);
+  const unresolvedCount = useQueueStore(selectUnresolvedCount);
+  const conflict = useQueueStore(({ items }) => items.find(hasConflict));
+
+  if (conflict && unresolvedCount === 1) {
+    return { message: t('sync.conflict.notice', { name: conflict.candidateName }), tone: 'danger' };
+  }
+  if (unresolvedCount > 0) {
+    return { message: t('sync.unresolvedCount', { count: unresolvedCount }), tone: 'danger' };
+  }
+  return pendingCount > 0
+    ? { message: t('sync.waitingCount', { count: pendingCount }), tone: 'warning' }
+    : { message: t('sync.allSent'), tone: 'success' };
+}
