@@ -1,3 +1,4 @@
+import { persistCloseoutDrafts } from '../store/closeoutDraftStore';
 import { useSessionStore, type Session } from '../store/sessionStore';
 import { logError } from '../utils/logError';
 import { startPageUploads } from './answerSheets/startPageUploads';
@@ -44,6 +45,7 @@ export function createSessionManager({
   async function startSession(session: Session, user?: Schemas['CurrentUser']): Promise<void> {
     const queryPersistence = await startQueryPersistence(storage, session.userId);
     stopCallbacks.push(queryPersistence.stop, watchAccessChanges());
+    stopCallbacks.push(await persistCloseoutDrafts(storage, session.userId));
     queryClient.setQueryData(currentUserQuery.queryKey, user);
     useSessionStore.setState({ session, hasExpired: false });
     stopCallbacks.push(await startSync({ storage, userId: session.userId, queryPersistence }));

@@ -61,6 +61,7 @@ export const vouchers = pgTable(
   },
   table => [
     index().on(table.orderId, table.state),
+    index().on(table.productId, table.state, table.expiresAt, table.code),
     check(
       'vouchers_state_matches_candidate',
       sql`(${table.state} = 'not_scheduled') = (${table.candidateId} is null)`,
