@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StorageError, type FileStore } from './fileStore.js';
 
@@ -32,8 +32,9 @@ export async function createDiskFileStore(rootDirectory: string): Promise<FileSt
     },
     async openFile(key) {
       try {
+        const { size: sizeBytes } = await stat(resolveKey(key));
         const fileHandle = await open(resolveKey(key));
-        return fileHandle.createReadStream();
+        return { content: fileHandle.createReadStream(), sizeBytes };
       } catch (error) {
         if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
           return undefined;

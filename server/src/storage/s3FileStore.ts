@@ -36,7 +36,7 @@ export function createS3FileStore(config: S3Config): FileStore {
       try {
         const object = await client.getObject({ Bucket: bucket, Key: key });
         // The SDK's type also covers browsers. On Node.js the body is always a `Readable`.
-        return object.Body as Readable;
+        return { content: object.Body as Readable, sizeBytes: object.ContentLength };
       } catch (error) {
         return error instanceof NoSuchKey ? undefined : throwStorageError(error);
       }

@@ -58,9 +58,7 @@ export const answerSheetRoutes = [
     params: pageParamsSchema,
     response: fileResponseSchema,
     responseContentType: 'image/jpeg',
-    handle: async ({ context, params }) => ({
-      content: await openPageFile(context, params.id, params.pageId, 'fileKey'),
-    }),
+    handle: ({ context, params }) => openPageFile(context, params.id, params.pageId, 'fileKey'),
   }),
   defineRoute({
     operationId: 'getAnswerSheetPageThumbnail',
@@ -70,9 +68,8 @@ export const answerSheetRoutes = [
     params: pageParamsSchema,
     response: fileResponseSchema,
     responseContentType: 'image/jpeg',
-    handle: async ({ context, params }) => ({
-      content: await openPageFile(context, params.id, params.pageId, 'thumbnailKey'),
-    }),
+    handle: ({ context, params }) =>
+      openPageFile(context, params.id, params.pageId, 'thumbnailKey'),
   }),
   defineRoute({
     operationId: 'deleteAnswerSheetPage',

@@ -1,10 +1,10 @@
-import type { Readable } from 'node:stream';
 import { and, eq, max, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { answerSheetPages } from '../../db/schema/index.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../http/errors.js';
+import type { StoredFile } from '../../storage/fileStore.js';
 import { getSheetAccess, lockSheet, type SheetAccess } from './answerSheetAccess.js';
 import { assertCandidatePresent, assertSheetEditable } from './answerSheetGuards.js';
 import { buildPageResponse } from './answerSheetQueries.js';
@@ -111,15 +111,15 @@ export async function openPageFile(
   sheetId: string,
   pageId: string,
   keyName: keyof PageKeys,
-): Promise<Readable> {
+): Promise<StoredFile> {
   await getSheetAccess(context, sheetId);
   const [page] = await context.db
     .select()
     .from(answerSheetPages)
     .where(isPageOfSheet(sheetId, pageId));
-  const content = page && (await context.fileStore.openFile(page[keyName]));
-  if (!content) {
+  const file = page && (await context.fileStore.openFile(page[keyName]));
+  if (!file) {
     throw new NotFoundError('page');
   }
-  return content;
+  return file;
 }

@@ -35,13 +35,13 @@ export async function openMaterialFile(
     throw new ConflictError('material_locked', `This document is locked until ${availableTime}.`);
   }
 
-  const content = await context.fileStore.openFile(material.fileUrl);
-  if (!content) {
+  const file = await context.fileStore.openFile(material.fileUrl);
+  if (!file) {
     context.logger.error({ materialId }, 'The file store has no file for materials.file_url');
     throw new ConflictError(
       'material_file_missing',
       "This document's file is missing. Ask the awarding body to attach it again.",
     );
   }
-  return { content };
+  return file;
 }
