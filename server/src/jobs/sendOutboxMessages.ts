@@ -3,6 +3,7 @@ import type { Dependencies } from '../context.js';
 import { outboxMessages, type OutboxMessage } from '../db/schema/index.js';
 import { MailError } from '../mail/MailError.js';
 import { MAX_SMTP_CONNECTIONS } from '../mail/smtpMailer.js';
+import { deliverCandidateMessage } from '../modules/candidateMail/candidateMailDelivery.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 
 // Two connections stay free for sign-in codes and staff invitations, which a request waits for.
@@ -60,6 +61,8 @@ async function deliverMessage(dependencies: Dependencies, message: OutboxMessage
     if (message.mail) {
       await mailer.sendMail(message.mail);
       await db.delete(outboxMessages).where(eq(outboxMessages.id, message.id));
+    } else {
+      await deliverCandidateMessage(dependencies, message);
     }
   } catch (error) {
     if (!(error instanceof MailError)) {
