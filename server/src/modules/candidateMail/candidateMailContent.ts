@@ -5,7 +5,7 @@ import { formatCodeInGroups } from '../../utils/tokens.js';
 import { getRegistrationUrl } from '../candidates/registrationCode.js';
 import { formatExamDetails, type ExamDescription } from '../exams/examDescription.js';
 
-const PROVISIONAL_DATE_PARAGRAPH =
+export const PROVISIONAL_DATE_PARAGRAPH =
   "The date is provisional until the awarding body approves the exam. We'll email you if it changes.";
 
 interface CandidateMailInput {

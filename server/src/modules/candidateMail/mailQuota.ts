@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/client.js';
+import type { Database, Queryable, Transaction } from '../../db/client.js';
 import { exams, type ExamStatus } from '../../db/schema/index.js';
 import { defineRateLimit } from '../../http/rateLimit.js';
 import { DAY_MS } from '../../utils/time.js';
@@ -14,10 +14,18 @@ const mailLimit = defineRateLimit({
   message: `Until this center has an approved exam, you can send ${MAX_MAILS_PER_DAY} invitations and reminders a day.`,
 });
 
-interface MailUsage {
+interface MailSender {
   userId: string;
   centerId: string;
-  mailCount: number;
+}
+
+async function hasApprovedExam(db: Queryable, centerId: string): Promise<boolean> {
+  const approvedExams = await db
+    .select({ id: exams.id })
+    .from(exams)
+    .where(and(eq(exams.centerId, centerId), inArray(exams.status, APPROVED_STATUSES)))
+    .limit(1);
+  return approvedExams.length > 0;
 }
 
 /**
@@ -26,14 +34,19 @@ interface MailUsage {
  */
 export async function consumeMailQuota(
   db: Database | Transaction,
-  { userId, centerId, mailCount }: MailUsage,
+  { userId, centerId, mailCount }: MailSender & { mailCount: number },
 ): Promise<void> {
-  const [approvedExam] = await db
-    .select({ id: exams.id })
-    .from(exams)
-    .where(and(eq(exams.centerId, centerId), inArray(exams.status, APPROVED_STATUSES)))
-    .limit(1);
-  if (!approvedExam) {
+  if (!(await hasApprovedExam(db, centerId))) {
     await mailLimit.consume(db, userId, mailCount);
+  }
+}
+
+/** Restores the quota of one mail that was consumed but not sent. */
+export async function refundMailQuota(
+  db: Database | Transaction,
+  { userId, centerId }: MailSender,
+): Promise<void> {
+  if (!(await hasApprovedExam(db, centerId))) {
+    await mailLimit.refund(db, userId);
   }
 }

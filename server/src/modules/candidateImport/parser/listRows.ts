@@ -28,9 +28,7 @@ function normalizeCharacters(text: string): string {
 }
 
 export function normalizeCell(cell: string): string {
-  return normalizeCharacters(cell)
-    .replace(/\s+/g, ' ')
-    .trim();
+  return normalizeCharacters(cell).replace(/\s+/g, ' ').trim();
 }
 
 function parseLine(line: string, delimiter: string): string[] {
