@@ -36,6 +36,16 @@ it("redeems the candidate's voucher", async () => {
   expect(await findRow(vouchers, voucher.id)).toMatchObject({ state: 'redeemed' });
 });
 
+it("adds the registration to the exam's history without a staff member", async () => {
+  const { manager, exam, registrationPath } = await createCandidateFixture();
+
+  await submitForm(registrationPath);
+
+  expect((await manager.get(`/exams/${exam.id}/history`)).body.items).toMatchObject([
+    { type: 'candidate_registered', actorName: null },
+  ]);
+});
+
 it('mails a confirmation with the exam as a calendar event', async () => {
   clock.setTime('2027-06-01T00:00Z');
   const { candidate, registrationPath } = await createCandidateFixture({

@@ -53,7 +53,8 @@ export function submitRegistrationForm(
       const content = renderRegistrationForm(config.PUBLIC_URL, description, values, fieldErrors);
       return { status: 422, content };
     }
-    const updatedDescription = await storeRegistration(tx, description, registration, clock.now());
+    const origin = { now: clock.now(), actorName: null };
+    const updatedDescription = await storeRegistration(tx, description, registration, origin);
     return { content: renderStatusPage('registered', updatedDescription) };
   });
 }

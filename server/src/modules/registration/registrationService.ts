@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
-import { candidates, outboxMessages } from '../../db/schema/index.js';
+import { candidates, examEvents, outboxMessages } from '../../db/schema/index.js';
 import { ConflictError } from '../../http/errors.js';
 import { enqueueNotices } from '../../mail/outbox.js';
 import { lockCandidate } from '../candidates/candidateAccess.js';
@@ -10,18 +10,24 @@ import type { RosterCandidate } from '../candidates/candidateSchemas.js';
 import { listRoster } from '../candidates/rosterService.js';
 import { getExamDescription } from '../exams/examDescription.js';
 import { assertActionAllowed } from '../exams/examGuards.js';
-import { recordExamEvent } from '../history/examEvents.js';
+import { getActorName } from '../users/userService.js';
 import { redeemCandidateVoucher } from '../vouchers/voucherLifecycle.js';
 import { createConfirmationMail } from './confirmationMail.js';
 import type { CandidateDescription } from './registrationLookup.js';
 import type { Registration, StaffRegistration } from './registrationSchemas.js';
+
+interface RegistrationOrigin {
+  now: Date;
+  /** The staff member's name, or null when candidates register themselves. */
+  actorName: string | null;
+}
 
 /** Returns `description` with the updated candidate. The caller must hold the exam's row lock. */
 export async function storeRegistration(
   tx: Transaction,
   description: CandidateDescription,
   registration: Registration,
-  now: Date,
+  { now, actorName }: RegistrationOrigin,
 ): Promise<CandidateDescription> {
   const candidate = getSingleRow(
     await tx
@@ -33,6 +39,13 @@ export async function storeRegistration(
   await redeemCandidateVoucher(tx, candidate.id);
   // A pending or failed invitation or reminder is obsolete once the candidate has registered.
   await tx.delete(outboxMessages).where(eq(outboxMessages.candidateId, candidate.id));
+  await tx.insert(examEvents).values({
+    examId: candidate.examId,
+    type: 'candidate_registered',
+    actorName,
+    subjectName: candidate.name,
+    createdAt: now,
+  });
 
   const updatedDescription = { ...description, candidate };
   await enqueueNotices(tx, [createConfirmationMail(updatedDescription, now)]);
@@ -55,12 +68,8 @@ export function registerCandidateAsStaff(
 
     const name = registration.name ?? candidate.name;
     const description = { ...(await getExamDescription(tx, exam.id)), candidate };
-    await storeRegistration(tx, description, { ...registration, name }, now);
-    await recordExamEvent(tx, context, {
-      examId: exam.id,
-      type: 'candidate_registered',
-      subjectName: name,
-    });
+    const origin = { now, actorName: getActorName(context) };
+    await storeRegistration(tx, description, { ...registration, name }, origin);
     return getSingleRow(await listRoster(tx, access, candidateId));
   });
 }

@@ -41,6 +41,16 @@ it('mails the confirmation', async () => {
   ]);
 });
 
+it("names the staff member in the exam's history", async () => {
+  const { manager, proctor, exam, candidate } = await createCandidateFixture();
+
+  await registerCandidate(proctor, candidate);
+
+  expect((await manager.get(`/exams/${exam.id}/history`)).body.items).toMatchObject([
+    { type: 'candidate_registered', actorName: 'Priya Nair' },
+  ]);
+});
+
 it('clears a failed invitation', async () => {
   const { proctor, candidate } = await createCandidateFixture();
   await insertRow(outboxMessages, {
