@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Presses the last match, which is the one in a dialog or sheet when that is open. */
 export async function pressControl(role, name) {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  fireEvent.press(controls.at(-1));
+  // Flushes the updates that follow from promises, without waiting for the press handler itself.
+  await act(() => Promise.resolve());
 }
 
 export function pressButton(name) {
