@@ -13,6 +13,28 @@ function updateCachedMemberships(update: (memberships: Membership[]) => Membersh
   );
 }
 
+function removeCachedMembership(centerId: string): void {
+  updateCachedMemberships(memberships =>
+    memberships.filter(membership => membership.centerId !== centerId),
+  );
+}
+
+/** As `onSuccess`, it delays a mutation's result until the user's memberships are current. */
+export function refetchMemberships(): Promise<void> {
+  return queryClient.invalidateQueries(currentUserQuery);
+}
+
+export function useCreateCenter(): UseMutationResult<
+  Schemas['TestCenter'],
+  Error,
+  RequestBody<'POST /centers'>
+> {
+  return useMutation({
+    mutationFn: body => sendRequest('POST /centers', { body }),
+    onSuccess: refetchMemberships,
+  });
+}
+
 export function useUpdateCenter(
   centerId: string,
 ): UseMutationResult<Schemas['TestCenter'], Error, RequestBody<'PATCH /centers/{id}'>> {
@@ -24,5 +46,12 @@ export function useUpdateCenter(
           membership.centerId === center.id ? { ...membership, center } : membership,
         ),
       ),
+  });
+}
+
+export function useDeleteCenter(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: id => sendRequest('DELETE /centers/{id}', { path: { id } }),
+    onSuccess: (_, centerId) => removeCachedMembership(centerId),
   });
 }

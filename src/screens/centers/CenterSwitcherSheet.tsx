@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-complex';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import Badge from '../../components/Badge';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import Divider from '../../components/Divider';
@@ -18,6 +16,7 @@ import { selectCenter } from '../../store/preferencesStore';
 import { useAppTheme } from '../../theme';
 import { joinWithDots } from '../../utils/text';
 import { getTimeZoneCity } from '../../utils/time';
+import PendingInvitationRow from './PendingInvitationRow';
 
 interface CenterSwitcherSheetProps {
   isVisible: boolean;
@@ -62,17 +61,7 @@ export default function CenterSwitcherSheet({
         {invitations.map(invitation => (
           <Fragment key={invitation.id}>
             <Divider />
-            <ListRow
-              title={invitation.centerName}
-              subtitle={t(`centers.switcher.invitedAs.${invitation.role}`)}
-              leading={<IconTile icon={Mail} tone="info" />}
-              trailing={<Badge label={t('centers.switcher.new')} tone="info" />}
-              onPress={() =>
-                closeAndRun(() =>
-                  navigation.navigate('AcceptInvitation', { invitationId: invitation.id }),
-                )
-              }
-            />
+            <PendingInvitationRow invitation={invitation} onOpen={onClose} />
           </Fragment>
         ))}
       </ScrollView>

@@ -1,0 +1,32 @@
+import i18next from '../../i18n';
+import type { Schemas } from '../../services/api/types';
+import { matchesSearch } from '../../utils/search';
+import { joinWithDots } from '../../utils/text';
+
+/** Keeps a matching venue with all its rooms, and any other venue with its matching rooms. */
+export function filterVenues(venues: Schemas['Venue'][], search: string): Schemas['Venue'][] {
+  return venues.flatMap(venue => {
+    const venueText = `${venue.name} ${venue.addressLine}`;
+    const rooms = venue.rooms.filter(room => matchesSearch(room.name, search));
+    if (matchesSearch(venueText, search)) {
+      return [venue];
+    }
+    return rooms.length > 0 ? [{ ...venue, rooms }] : [];
+  });
+}
+
+export function filterStaff(staff: Schemas['StaffList'], search: string): Schemas['StaffList'] {
+  function matchesPerson(person: {
+    displayName?: string;
+    email: string;
+    role: Schemas['StaffRole'];
+  }): boolean {
+    const roleName = i18next.t(`common.roles.${person.role}`);
+    return matchesSearch(joinWithDots(person.displayName, person.email, roleName), search);
+  }
+
+  return {
+    items: staff.items.filter(matchesPerson),
+    invitations: staff.invitations.filter(matchesPerson),
+  };
+}
