@@ -4,8 +4,10 @@ import { runInTransaction, type Queryable } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { invitations, memberships, users } from '../../db/schema/index.js';
 import { ConflictError } from '../../http/errors.js';
+import type { Mail } from '../../mail/mailer.js';
 import { addMilliseconds, DAY_MS } from '../../utils/time.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
+import { consumeMailQuota, refundMailQuota } from '../candidateMail/mailQuota.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
 import { getActorName } from '../users/userService.js';
@@ -31,6 +33,21 @@ async function assertNotMember(db: Queryable, centerId: string, email: string): 
   if (member) {
     const message = `This person is already a ${member.role} at this center.`;
     throw new ConflictError('already_member', message, { fieldErrors: { email: message } });
+  }
+}
+
+async function sendMailWithinQuota(
+  { db, user, mailer }: RequestContext,
+  centerId: string,
+  mail: Mail,
+): Promise<void> {
+  const usage = { userId: user.id, centerId, mailCount: 1 };
+  await runInTransaction(db, tx => consumeMailQuota(tx, usage));
+  try {
+    await mailer.sendMail(mail);
+  } catch (error) {
+    await refundMailQuota(db, usage);
+    throw error;
   }
 }
 
@@ -62,7 +79,7 @@ export async function inviteStaff(
   centerId: string,
   { email, role }: InvitationInput,
 ): Promise<Invitation> {
-  const { db, user, clock, config, mailer } = context;
+  const { db, user, clock, config } = context;
   const center = await getManagedCenter(db, centerId, user.id);
   await assertNotMember(db, centerId, email);
 
@@ -76,7 +93,7 @@ export async function inviteStaff(
     expiresAt: addMilliseconds(clock.now(), INVITATION_LIFETIME_MS),
   };
   const content = createInvitationMail(row, center, `${config.PUBLIC_URL}/join/${token}`);
-  await mailer.sendMail({ ...content, to: email, replyTo: user.email });
+  await sendMailWithinQuota(context, centerId, { ...content, to: email, replyTo: user.email });
   return storeInvitation(context, row);
 }
 
