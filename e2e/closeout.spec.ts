@@ -27,7 +27,9 @@ test('closes out an exam only after its last candidate is marked', async ({ page
   await signCloseout(page);
 
   await pressButton(page, 'Submit closeout');
-  await expect(page.getByRole('alert')).toHaveText('Mark Jonas Weber present or absent before you submit.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Mark Jonas Weber present or absent before you submit.',
+  );
   expect(await getExamStatus(exam)).toBe('started');
 
   await pressButton(page, /^Mark$/);
@@ -38,7 +40,10 @@ test('closes out an exam only after its last candidate is marked', async ({ page
   expect(await getExamStatus(exam)).toBe('closed_out');
 });
 
-test('sends a closeout that was submitted offline when the connection returns', async ({ page, context }) => {
+test('sends a closeout that was submitted offline when the connection returns', async ({
+  page,
+  context,
+}) => {
   const exam = await openStartedExam(page, 'present');
   await signCloseout(page);
   await context.setOffline(true);

@@ -42,5 +42,7 @@ test('hands the submitted closeout report to the print dialog', async ({ page })
 
   await pressButton(page, 'Print report');
 
-  await expect(getPrintFrame(page).contentFrame().locator('body')).toContainText('Started 2 minutes late.');
+  await expect(getPrintFrame(page).contentFrame().locator('body')).toContainText(
+    'Started 2 minutes late.',
+  );
 });

@@ -2,7 +2,15 @@ import { captureScreen } from '../support/captureScreen';
 import { insertRow } from '../support/database';
 import { createTestCandidate, createTestCenter, createTestExam } from '../support/factories';
 import { test } from '../support/test';
-import { enterText, getButton, getVisibleText, pickDateTime, pressButton, pressTab, signIn } from '../support/userActions';
+import {
+  enterText,
+  getButton,
+  getVisibleText,
+  pickDateTime,
+  pressButton,
+  pressTab,
+  signIn,
+} from '../support/userActions';
 
 const LONG_NAME = 'Alexandria Wilhelmina Featherstonehaugh-Cholmondeley de Vere';
 
@@ -66,7 +74,11 @@ test('queued and refused closeout', async ({ page, context }) => {
 test('submitted closeout with addenda', async ({ page }) => {
   const exam = await openStartedExam(page, 'absent');
   await insertIncidentNote(exam);
-  await insertIncidentNote(exam, { text: 'A calculator was left at seat 4.', recorded_by_name: LONG_NAME, is_addendum: true });
+  await insertIncidentNote(exam, {
+    text: 'A calculator was left at seat 4.',
+    recorded_by_name: LONG_NAME,
+    is_addendum: true,
+  });
   await insertRow('closeout_reports', {
     exam_id: exam.id,
     actual_start: exam.start_at,

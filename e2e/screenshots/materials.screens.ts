@@ -18,7 +18,10 @@ test('print material', async ({ page, context }) => {
 });
 
 test('print material: failed and running downloads', async ({ page }) => {
-  const json = { code: 'storage_unavailable', message: 'Files are temporarily unavailable. Try again in a moment.' };
+  const json = {
+    code: 'storage_unavailable',
+    message: 'Files are temporarily unavailable. Try again in a moment.',
+  };
   await page.route('**/materials/*/file', route => route.fulfill({ status: 503, json }));
   // A handler that neither fulfills nor continues the route keeps the request pending.
   await page.route('**/documents/desk-cards', () => undefined);

@@ -3,7 +3,13 @@ import { EXAM_IDS } from '../../../dev/fakeApi/coreData';
 import { createCandidate, createExam } from '../../../dev/fakeApi/fixtures';
 import { createIncidentNote } from '../../../dev/fakeApi/handlers/closeoutHandlers';
 import { createTestApp } from '../../../test/testApp';
-import { enterText, pickDateTime, pressButton, pressControl, pressTab } from '../../../test/userActions';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '../../../test/userActions';
 
 const PARAMS = { examId: EXAM_IDS.started };
 const SUBMIT_ENDPOINT = 'POST /exams/{id}/closeout';
@@ -43,7 +49,9 @@ async function waitForSubmittedBody(app) {
 }
 
 it("submits times across midnight in the center's time zone", async () => {
-  const app = await openForm(createCloseoutApp({ startAt: '2026-01-14T21:30:00.000Z', timezone: 'Europe/Athens' }));
+  const app = await openForm(
+    createCloseoutApp({ startAt: '2026-01-14T21:30:00.000Z', timezone: 'Europe/Athens' }),
+  );
 
   await pickDateTime('Started', '23:32');
   await pickDateTime('Ended', '00:34');
@@ -64,7 +72,9 @@ it.each([
 
   await signAndSubmit();
 
-  expect(await screen.findByText('Mark Jonas Weber present or absent before you submit.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Mark Jonas Weber present or absent before you submit.'),
+  ).toBeOnTheScreen();
   expect(app.api.getRequests(SUBMIT_ENDPOINT)).toEqual([]);
 });
 

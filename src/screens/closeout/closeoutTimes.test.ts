@@ -9,7 +9,9 @@ describe('resolveClockTime', () => {
     ['in the first pass of a repeated hour', '01:15', '2027-10-31T00:10Z', '2027-10-31T00:15Z'],
     ['in the second pass of a repeated hour', '01:15', '2027-10-31T01:10Z', '2027-10-31T01:15Z'],
   ])('resolves a time %s', (_, clockTime, scheduledAt, expectedInstant) => {
-    expect(resolveClockTime(clockTime, scheduledAt, 'Europe/London')).toBe(new Date(expectedInstant).toISOString());
+    expect(resolveClockTime(clockTime, scheduledAt, 'Europe/London')).toBe(
+      new Date(expectedInstant).toISOString(),
+    );
   });
 
   it('returns null for a time that a clock change skips', () => {

@@ -40,7 +40,12 @@ it.each([
 
   await pressButton(jobName);
 
-  await waitFor(() => expect(printer.printHtml).toHaveBeenCalledWith({ jobName, html: expect.stringContaining(kind) }));
+  await waitFor(() =>
+    expect(printer.printHtml).toHaveBeenCalledWith({
+      jobName,
+      html: expect.stringContaining(kind),
+    }),
+  );
 });
 
 it('shows the progress of a download', async () => {
@@ -66,7 +71,11 @@ it('disables a locked paper and says when it is available', async () => {
 
 it.each([
   ['download', createTimeoutError(), 'The server took too long to answer. Try again.'],
-  ['print dialog', new Error('Print service unavailable'), "Couldn't open the print dialog. Try again."],
+  [
+    'print dialog',
+    new Error('Print service unavailable'),
+    "Couldn't open the print dialog. Try again.",
+  ],
 ])('shows a failure of the %s in the row', async (_, error, expectedMessage) => {
   const { printer } = await openPrintMaterial();
   printer.printPdf.mockRejectedValue(error);

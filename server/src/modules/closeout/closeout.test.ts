@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { addIncidentNote, submitCloseout } from '../../../test/closeoutRequests.js';
-import { createTestCandidate, createTestCenter, createTestExam, createTestVoucher, findRow, updateRow } from '../../../test/factories.js';
+import {
+  createTestCandidate,
+  createTestCenter,
+  createTestExam,
+  createTestVoucher,
+  findRow,
+  updateRow,
+} from '../../../test/factories.js';
 import { clock, db } from '../../../test/testServer.js';
 import { examEvents, exams, users, vouchers } from '../../db/schema/index.js';
 
@@ -38,7 +45,9 @@ it('refuses a closeout while a candidate is unmarked', async () => {
   const response = await submitCloseout(fixture.proctor, exam);
 
   expect(response.status).toBe(409);
-  expect(response.body.message).toBe('Mark 1 more candidate present or absent before you close out.');
+  expect(response.body.message).toBe(
+    'Mark 1 more candidate present or absent before you close out.',
+  );
   expect(await findRow(exams, exam.id)).toMatchObject({ status: 'started' });
 });
 
@@ -77,14 +86,17 @@ it('accepts a timestamped note as the description of an incident', async () => {
 it.each([
   ['present', 'redeemed'],
   ['absent', 'not_scheduled'],
-])("sets the voucher of a non-registered, %s candidate to %s", async (attendance, expectedState) => {
-  const candidate = await createTestCandidate(exam, { attendance });
-  const voucher = await createTestVoucher(fixture, { candidateId: candidate.id });
+])(
+  'sets the voucher of a non-registered, %s candidate to %s',
+  async (attendance, expectedState) => {
+    const candidate = await createTestCandidate(exam, { attendance });
+    const voucher = await createTestVoucher(fixture, { candidateId: candidate.id });
 
-  await submitCloseout(fixture.proctor, exam);
+    await submitCloseout(fixture.proctor, exam);
 
-  expect(await findRow(vouchers, voucher.id)).toMatchObject({ state: expectedState });
-});
+    expect(await findRow(vouchers, voucher.id)).toMatchObject({ state: expectedState });
+  },
+);
 
 it('returns the stored report for a replayed operationId', async () => {
   const operationId = randomUUID();
@@ -107,22 +119,29 @@ it("does not return another exam's report for its operationId", async () => {
   expect(await findRow(exams, otherExam.id)).toMatchObject({ status: 'started' });
 });
 
-it.each(['closed_out', 'completed'])('stores a later report for a %s exam as an addendum', async status => {
-  await submitCloseout(fixture.proctor, exam);
-  await updateRow(exams, exam.id, { status });
+it.each(['closed_out', 'completed'])(
+  'stores a later report for a %s exam as an addendum',
+  async status => {
+    await submitCloseout(fixture.proctor, exam);
+    await updateRow(exams, exam.id, { status });
 
-  const response = await submitCloseout(fixture.manager, exam);
+    const response = await submitCloseout(fixture.manager, exam);
 
-  expect(response.body).toMatchObject({
-    submittedByName: 'Priya Nair',
-    addenda: [{ submittedByName: 'Maria Lindqvist' }],
-  });
-});
+    expect(response.body).toMatchObject({
+      submittedByName: 'Priya Nair',
+      addenda: [{ submittedByName: 'Maria Lindqvist' }],
+    });
+  },
+);
 
 it('closes the exam once when reports arrive in parallel', async () => {
   await Promise.all([fixture.proctor, fixture.manager].map(user => submitCloseout(user, exam)));
 
-  const events = await db.select().from(examEvents).where(eq(examEvents.examId, exam.id)).orderBy(examEvents.id);
+  const events = await db
+    .select()
+    .from(examEvents)
+    .where(eq(examEvents.examId, exam.id))
+    .orderBy(examEvents.id);
   expect(events.map(event => event.type)).toEqual(['closed_out', 'addendum_submitted']);
 });
 

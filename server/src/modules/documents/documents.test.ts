@@ -27,13 +27,16 @@ it.each(ROSTER_DOCUMENTS)('escapes markup in a name in the %s', async kind => {
   expect(response.text).toContain('&lt;b>Ana&lt;/b>');
 });
 
-it.each(['王小明', 'Ζωή Νίκου', 'Nguyễn Thị Mai', 'ليلى حسن', '=1+1'])('isolates the name %s from the text around it', async name => {
-  await createTestCandidate(exam, { name });
+it.each(['王小明', 'Ζωή Νίκου', 'Nguyễn Thị Mai', 'ليلى حسن', '=1+1'])(
+  'isolates the name %s from the text around it',
+  async name => {
+    await createTestCandidate(exam, { name });
 
-  const response = await getDocument('attendance-register');
+    const response = await getDocument('attendance-register');
 
-  expect(response.text).toContain(`<bdi>${name}</bdi>`);
-});
+    expect(response.text).toContain(`<bdi>${name}</bdi>`);
+  },
+);
 
 it.each(ROSTER_DOCUMENTS)('orders the %s by seat', async kind => {
   await createTestCandidate(exam, { name: 'Ana Ruiz', seatNumber: 2 });
@@ -45,7 +48,12 @@ it.each(ROSTER_DOCUMENTS)('orders the %s by seat', async kind => {
 });
 
 it("shows a candidate's ID and extra time in the register", async () => {
-  await createTestCandidate(exam, { idDocType: 'passport', idDocLast4: '4821', extraTimeMin: 15 });
+  await createTestCandidate(exam, {
+    registered: true,
+    idDocType: 'passport',
+    idDocLast4: '4821',
+    extraTimeMin: 15,
+  });
 
   const response = await getDocument('attendance-register');
 

@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import type { Candidate } from '../../db/schema/index.js';
 import { formatCount } from '../../utils/text.js';
 import { formatExamDate } from '../../utils/time.js';
+import { formatIdDocument } from '../candidates/idDocument.js';
 import { formatTimeRange, type DocumentData } from './documentData.js';
 import { DocumentHeader, documentStyles, renderDocument, THIN_BORDER } from './documentLayout.js';
 
@@ -22,13 +23,6 @@ const SIGN_OFF_FIELDS = [
   { label: "Proctor's signature", width: '36%' },
 ];
 
-const ID_DOCUMENT_LABELS = {
-  passport: 'Passport',
-  id_card: 'ID card',
-  driving_license: 'Driving license',
-  other: 'Other ID',
-};
-
 const cellStyle = { padding: '3pt 6pt', border: THIN_BORDER, textAlign: 'left' };
 
 const styles = {
@@ -44,13 +38,6 @@ const styles = {
   signOff: { ...documentStyles.table, ...documentStyles.unbroken, marginTop: '14pt' },
   signOffCell: { ...cellStyle, height: '40pt', fontSize: '9pt', verticalAlign: 'top' },
 };
-
-function formatIdDocument({ registered, idDocType, idDocLast4 }: Candidate): string {
-  if (idDocType && idDocLast4) {
-    return `${ID_DOCUMENT_LABELS[idDocType]} ••${idDocLast4}`;
-  }
-  return registered ? '' : 'Not registered';
-}
 
 /** Repeats on every page, so a loose sheet still names its exam. */
 function RegisterHead({ data }: { data: DocumentData }): VNode {
@@ -80,7 +67,9 @@ function RegisterRow({ candidate }: { candidate: Candidate }): VNode {
       <td style={cellStyle}>
         <bdi>{candidate.name}</bdi>
       </td>
-      <td style={styles.smallCell}>{formatIdDocument(candidate)}</td>
+      <td style={styles.smallCell}>
+        {candidate.registered ? formatIdDocument(candidate) : 'Not registered'}
+      </td>
       <td style={styles.smallCell}>
         {candidate.extraTimeMin > 0 && <b>+{candidate.extraTimeMin} min</b>}
       </td>

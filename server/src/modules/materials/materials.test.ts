@@ -12,7 +12,12 @@ async function createTestMaterial({ status = 'approved', ...overrides } = {}) {
   const exam = await createTestExam(fixture, { status });
   const fileKey = `materials/${randomUUID()}.pdf`;
   await dependencies.fileStore.writeFile(fileKey, PDF_CONTENT);
-  const material = await insertRow(materials, { examId: exam.id, title: 'Question paper', fileUrl: fileKey, ...overrides });
+  const material = await insertRow(materials, {
+    examId: exam.id,
+    title: 'Question paper',
+    fileUrl: fileKey,
+    ...overrides,
+  });
   return { ...fixture, exam, material, fileUrl: `/materials/${material.id}/file` };
 }
 
@@ -51,7 +56,9 @@ it('refuses a download before availableAt', async () => {
 });
 
 it('allows a download from availableAt', async () => {
-  const { proctor, material, fileUrl } = await createTestMaterial({ availableAt: clock.getTimeAfter(HOUR_MS) });
+  const { proctor, material, fileUrl } = await createTestMaterial({
+    availableAt: clock.getTimeAfter(HOUR_MS),
+  });
   clock.setTime(material.availableAt);
 
   const response = await proctor.get(fileUrl);
@@ -59,13 +66,16 @@ it('allows a download from availableAt', async () => {
   expect(response.status).toBe(200);
 });
 
-it.each(['pending_approval', 'rejected', 'cancelled', 'closed_out'])('refuses a download for an exam that is %s', async status => {
-  const { proctor, fileUrl } = await createTestMaterial({ status });
+it.each(['pending_approval', 'rejected', 'cancelled', 'closed_out'])(
+  'refuses a download for an exam that is %s',
+  async status => {
+    const { proctor, fileUrl } = await createTestMaterial({ status });
 
-  const response = await proctor.get(fileUrl);
+    const response = await proctor.get(fileUrl);
 
-  expect(response.status).toBe(409);
-});
+    expect(response.status).toBe(409);
+  },
+);
 
 it('reports a file that is missing from the store', async () => {
   const { proctor, fileUrl } = await createTestMaterial({ fileUrl: 'materials/missing.pdf' });
