@@ -36,7 +36,10 @@ export const PRODUCTS = {
   projectManagement: createProduct('PMF', 'Project Management Foundation', 90),
 };
 
-export function getTimestampAfter(durationMs: number, baseTime = new Date().toISOString()): string {
+export function getTimestampAfter(
+  durationMs: number,
+  baseTime = new Date(Date.now()).toISOString(),
+): string {
   return new Date(Date.parse(baseTime) + durationMs).toISOString();
 }
 

@@ -17,7 +17,7 @@ function createResponse(
     status,
     statusText: '',
     data,
-    headers: { 'invigil-time': new Date().toISOString() },
+    headers: { 'invigil-time': new Date(Date.now()).toISOString() },
   };
 }
 

@@ -8,9 +8,11 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Marks the control as invalid when its message is shown elsewhere. */
+  hasError?: boolean;
 }
 
-interface FormFieldProps extends Partial<FieldProps> {
+interface FormFieldProps extends Partial<Omit<FieldProps, 'hasError'>> {
   children: ReactNode;
 }
 

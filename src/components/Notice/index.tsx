@@ -42,7 +42,13 @@ export default function Notice({ message, tone = 'info', onPress }: NoticeProps)
     </Row>
   );
 
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable aria-label={message} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

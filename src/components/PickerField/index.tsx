@@ -23,6 +23,7 @@ export default function PickerField({
   label,
   hint,
   error,
+  hasError = Boolean(error),
   valueText,
   detail,
   placeholder,
@@ -42,7 +43,7 @@ export default function PickerField({
   return (
     <FormField label={label} hint={hint} error={error}>
       <Touchable aria-label={`${label}: ${text}`} disabled={isDisabled} onPress={openPicker}>
-        <FieldFrame hasError={Boolean(error)} isDisabled={isDisabled}>
+        <FieldFrame hasError={hasError} isDisabled={isDisabled}>
           <Row style={styles.content}>
             <AppText
               color={valueText && !isDisabled ? 'text' : 'textSecondary'}

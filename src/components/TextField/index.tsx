@@ -13,6 +13,7 @@ export default function TextField({
   label,
   hint,
   error,
+  hasError = Boolean(error),
   trailing,
   style,
   ...inputProps
@@ -21,7 +22,7 @@ export default function TextField({
 
   return (
     <FormField label={label} hint={hint} error={error}>
-      <FieldFrame hasError={Boolean(error)} isFocused={isFocused} isDisabled={inputProps.readOnly}>
+      <FieldFrame hasError={hasError} isFocused={isFocused} isDisabled={inputProps.readOnly}>
         <AppTextInput
           aria-label={label}
           onFocus={() => setIsFocused(true)}
