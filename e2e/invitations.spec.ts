@@ -85,7 +85,7 @@ test('a second reminder is blocked and shows the next allowed time', async ({ pa
   await pressButton(page, 'Send reminder');
 
   await waitForMail(candidate.email, /^Reminder/);
-  await expect(getButton(page, /Send reminder.*Next allowed at \d\d:\d\d/)).toBeDisabled();
+  await expect(getButton(page, /Send reminder.*Next allowed \d\d:\d\d/)).toBeDisabled();
 });
 
 test('invitations and reminders are disabled after the deadline', async ({ page }) => {

@@ -36,7 +36,7 @@ export default function ListFilePicker({ value, onChange }: ListFilePickerProps)
           <ListRow
             title={value.name}
             subtitle={t('invite.list.fileHint')}
-            leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+            leading={<IconTile icon={FileSpreadsheet} />}
             trailing={
               <IconButton
                 icon={X}

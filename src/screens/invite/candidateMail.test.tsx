@@ -48,7 +48,7 @@ describe('Exam detail', () => {
 
     await pressButton('Send reminder');
 
-    expect(await screen.findByRole('button', { name: /Next allowed at \d\d:\d\d/ })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /Next allowed \d\d:\d\d/ })).toBeDisabled();
   });
 
   it('says how many reminders were skipped', async () => {
@@ -94,7 +94,7 @@ describe('Candidate detail', () => {
 
     await pressButton('Send reminder');
 
-    await screen.findByText(/Next allowed at/);
+    await screen.findByText(/Next allowed/);
     expect(roster.map(candidate => candidate.reminderCount)).toEqual([1, 0]);
   });
 

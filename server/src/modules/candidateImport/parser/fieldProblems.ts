@@ -2,6 +2,8 @@ import { emailSchema, MAX_NAME_LENGTH } from '../../../http/schemas.js';
 
 /** A replacement or control character, an unpaired surrogate, or UTF-8 decoded as Latin-1. */
 const GARBLED_TEXT_PATTERN = /[\uFFFD\p{Control}\p{Surrogate}]|Ã[\u00A1-\u00BF]/u;
+/** Mail servers can accept these forms, but in a list they are typing errors or separators. */
+const UNLIKELY_ADDRESS_PATTERN = /^\W|[/=|]|\.[.@]/;
 const SPREADSHEET_ERROR_PATTERN = /#(N\/A|REF!|NAME\?|VALUE!)/;
 
 export function findEmailProblem(email: string): string | undefined {
@@ -20,7 +22,7 @@ export function findEmailProblem(email: string): string | undefined {
   if (/\P{ASCII}/u.test(email)) {
     return 'This email address has an accent or a special character';
   }
-  return emailSchema.safeParse(email).success
+  return emailSchema.safeParse(email).success && !UNLIKELY_ADDRESS_PATTERN.test(email)
     ? undefined
     : 'This email address is incomplete or mistyped';
 }

@@ -8,15 +8,16 @@ export interface ListColumns {
 }
 
 const MAX_HEADER_LENGTH = 20_000;
+const MAX_UNDELIMITED_WORD_COUNT = 5;
 const PERSON_PATTERN = /^(candidate|student|learner|participant|attendee|delegate|employee)s?/;
 
 const LABEL_PATTERNS = {
   email:
     /^(work|contact|primary|personal|adresse)?(e?mail|courriel|correo)(s|address|adresse|id|electronico)?$/,
   fullName: /^(fullname|displayname|nomcomplet|nombrecompleto)$/,
-  firstName: /^(first|firstnames?|givennames?|forenames?|vorname|prenom)$/,
+  firstName: /^((first|given)$|firstname|givenname|forename|vorname|prenom)/,
   middleName: /^(middle|middlenames?)$/,
-  lastName: /^(last|lastname|surname|familyname|nachname|apellidos?)$/,
+  lastName: /^((last|family)$|lastname|surname|familyname|nachname|nomdefamille|apellido)/,
   name: /^(names?|nom|nombre)$/,
 };
 
@@ -26,6 +27,10 @@ function normalizeLabel(cell: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/\([^()]*\)|\P{Letter}/gu, '');
+}
+
+function getLabels(cells: string[]): string[] {
+  return cells.map(normalizeLabel).map(label => label.replace(PERSON_PATTERN, '') || label);
 }
 
 function findLabelIndex(labels: string[], pattern: RegExp): number | undefined {
@@ -50,8 +55,7 @@ function findNameIndexes(labels: string[]): number[] {
 
 /** Returns undefined unless `cells` label both a name and an email column. */
 export function findColumns(cells: string[]): ListColumns | undefined {
-  const fullLabels = cells.map(normalizeLabel);
-  const labels = fullLabels.map(label => label.replace(PERSON_PATTERN, '') || label);
+  const labels = getLabels(cells);
   const emailIndex = findLabelIndex(labels, LABEL_PATTERNS.email);
   const personIndex = findLabelIndex(labels, PERSON_PATTERN);
   const nameIndexes = findNameIndexes(labels);
@@ -63,10 +67,25 @@ export function findColumns(cells: string[]): ListColumns | undefined {
     : { nameIndexes, emailIndex, columnCount: cells.length };
 }
 
-/** Also true for labels that only spaces separate, which give no usable columns. */
+/** Example: "Full name   Email". Such a header gives no usable columns. */
+function isUndelimitedHeader(text: string): boolean {
+  const words = text.trim().split(/[\s,;|]+/);
+  return (
+    words.length <= MAX_UNDELIMITED_WORD_COUNT &&
+    words.some((_word, index) =>
+      findColumns([words.slice(0, index).join(' '), words.slice(index).join(' ')]),
+    )
+  );
+}
+
 export function isHeaderRow({ cells, text }: ListRow): boolean {
   if (text.includes('@') || text.length > MAX_HEADER_LENGTH) {
     return false;
   }
-  return Boolean(findColumns(cells) ?? findColumns(text.split(/[\s,;|]+/)));
+  return findColumns(cells) !== undefined || isUndelimitedHeader(text);
+}
+
+/** Below the first row, cells such as "Student" and "Email" can be a candidate's values. */
+export function isRepeatedHeaderRow(row: ListRow): boolean {
+  return isHeaderRow(row) && findNameIndexes(getLabels(row.cells)).length > 0;
 }

@@ -18,17 +18,20 @@ const DELIMITER_SAMPLE_LENGTH = 20_000;
 // The zero-width joiners are kept: Persian and Indic names are spelled with them.
 const INVISIBLE_PATTERN = /(?!\p{Join_Control})\p{Format}/gu;
 const FULL_WIDTH_ASCII_PATTERN = /[\uFF01-\uFF5E]/g;
+/** Outlook repeats a linked address in plain text. */
+const MAILTO_SUFFIX_PATTERN = /(@[\w.-]+) ?<mailto:[^\s<>]*>/g;
 const ADDRESS_CELL_PATTERN = /^[^\s,;|@]+@[^\s,;|@]+$/;
 
-function normalizeCharacters(text: string): string {
+function normalizeText(text: string): string {
   return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(FULL_WIDTH_ASCII_PATTERN, character => character.normalize('NFKC'))
+    .replace(MAILTO_SUFFIX_PATTERN, '$1')
     .normalize('NFC');
 }
 
 export function normalizeCell(cell: string): string {
-  return normalizeCharacters(cell).replace(/\s+/g, ' ').trim();
+  return normalizeText(cell).replace(/\s+/g, ' ').trim();
 }
 
 function parseLine(line: string, delimiter: string): string[] {
@@ -55,7 +58,7 @@ function detectDelimiter(text: string): string {
 }
 
 export function splitTextIntoRows(rawText: string): ListRow[] {
-  const lines = normalizeCharacters(rawText).split(
+  const lines = normalizeText(rawText).split(
     /\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/,
     MAX_LINE_COUNT + 1,
   );

@@ -1,6 +1,6 @@
 import { MAX_LIST_ROWS, TooManyRowsError } from '../listLimits.js';
 import { findEmailProblem, findNameProblem } from './fieldProblems.js';
-import { findColumns, isHeaderRow, type ListColumns } from './listHeader.js';
+import { findColumns, isHeaderRow, isRepeatedHeaderRow, type ListColumns } from './listHeader.js';
 import type { ListRow } from './listRows.js';
 import { readRowFields, type CandidateFields } from './rowFields.js';
 
@@ -33,8 +33,8 @@ function selectContentRows(rows: ListRow[]): ListRow[] {
 
 function readListFields(rows: ListRow[]): LineFields[] {
   let columns: ListColumns | undefined;
-  return selectContentRows(rows).flatMap(row => {
-    if (isHeaderRow(row)) {
+  return selectContentRows(rows).flatMap((row, index) => {
+    if (index === 0 ? isHeaderRow(row) : isRepeatedHeaderRow(row)) {
       columns = findColumns(row.cells);
       return [];
     }

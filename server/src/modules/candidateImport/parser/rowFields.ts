@@ -14,11 +14,12 @@ const NAMED_RECIPIENT_PATTERN = /[^\s,;|] ?<[^<>]*@/;
 const ANGLE_ADDRESS_PATTERN = /^([^<>]*)<([^<>]*)>$/;
 /** Examples: "1. ", "2) ", "• ". */
 const LIST_MARKER_PATTERN = /^(\d+[.)] ?|(\d+|[-–*•·]) )/;
+const INLINE_LABEL_PATTERN = /(^| )(name|e-?mail): ?/gi;
 const TRAILING_PHONE_PATTERN = / [+(]?\d[\d ()-]{6,20}$/;
 /** A row number, phone number or date, or an identifier such as "C-1042". */
 const NUMBER_CELL_PATTERN = /^([\d\s#+().:/-]*|[A-Z]{1,4}-?\d{3,})$/;
 const DOMAIN_SUFFIX_PATTERN = /\w\.[a-z]{2,}$/;
-const NAME_EDGE_PATTERN = /^[\s,;:|–—>)\]-]{1,8}|[\s,;:|–—<([-]{1,8}$/g;
+const NAME_EDGE_PATTERN = /^[\s,;:|–—>)\]-]{1,8}|[\s,;:|–—<([/=-]{1,8}$/g;
 const ADDRESS_EDGE_PATTERN = /^[\s<(["'“‘]{1,8}|[\s>)\]"'”’.,;]{1,8}$/g;
 
 function cleanName(text: string): string {
@@ -77,9 +78,15 @@ function readUnlabelledCells(cells: string[]): CandidateFields {
 }
 
 function readSingleCandidate(cells: string[]): CandidateFields {
-  const textCells = cells.filter(cell => !NUMBER_CELL_PATTERN.test(cell));
+  const textCells = cells
+    .map(cell => cell.replace(INLINE_LABEL_PATTERN, '$1'))
+    .filter(cell => !NUMBER_CELL_PATTERN.test(cell));
   const fields = readUnlabelledCells(
-    textCells.length === 1 ? textCells.flatMap(splitAroundAddress) : textCells,
+    textCells.flatMap(cell =>
+      textCells.length === 1 || NAMED_RECIPIENT_PATTERN.test(cell)
+        ? splitAroundAddress(cell)
+        : cell,
+    ),
   );
   const words = cells.flatMap(cell => cell.split(ADDRESS_BOUNDARY_PATTERN));
   const addresses = new Set(words.filter(word => word.includes('@')).map(cleanAddress));
