@@ -61,7 +61,7 @@ test('shows an incident note in the submitted report', async ({ page }) => {
   await pressButton(page, 'Incident notes');
   await enterText(page, 'New note', 'The fire alarm rang.');
   await pressButton(page, 'Add note');
-  await getVisibleText(page, 'Note added').waitFor();
+  await getVisibleText(page, '1 note').waitFor();
   await pressButton(page, 'Back');
 
   await signCloseout(page);

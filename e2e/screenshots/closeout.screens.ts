@@ -105,7 +105,7 @@ test('incident notes', async ({ page, context }) => {
   await captureScreen(page, 'incident-notes-empty');
   await enterText(page, 'New note', 'Seat 12: phone rang in a bag. Bag removed from the room.');
   await pressButton(page, 'Add note');
-  await getVisibleText(page, 'Note added').waitFor();
+  await getVisibleText(page, '1 note').waitFor();
   await getVisibleText(page, 'Waiting to send').waitFor({ state: 'hidden' });
   await context.setOffline(true);
   await enterText(page, 'New note', 'Seat 3 left the room for 4 minutes, escorted.');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import FormLayout from '../../components/FormLayout';
 import Notice from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
-import TextField from '../../components/TextField';
 import { useIncidentNotes } from '../../hooks/queries/useIncidentNotes';
 import { useActionState } from '../../hooks/useActionState';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -15,6 +14,7 @@ import { isRefused, type CloseoutInput } from '../../store/queueStore';
 import CloseoutChecklist, { listUnmarkedNames } from './CloseoutChecklist';
 import CloseoutIncidentFields from './CloseoutIncidentFields';
 import CloseoutTimeFields from './CloseoutTimeFields';
+import ReportTextField from './ReportTextField';
 import SignatureField from './SignatureField';
 import { useCloseoutForm } from './useCloseoutForm';
 
@@ -79,10 +79,9 @@ export default function CloseoutForm({
       {!isOnline && <Notice message={t('closeout.offlineNotice')} />}
       <CloseoutChecklist exam={exam} roster={roster} />
       <CloseoutTimeFields form={form} timeZone={exam.timezone} />
-      <TextField
+      <ReportTextField
         label={t('closeout.irregularities')}
         placeholder={t('closeout.irregularitiesPlaceholder')}
-        multiline
         {...form.getTextProps('irregularities')}
       />
       <CloseoutIncidentFields form={form} notes={notes} timeZone={exam.timezone} />

@@ -6,10 +6,10 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Row from '../../components/Row';
 import SegmentedControl from '../../components/SegmentedControl';
-import TextField from '../../components/TextField';
 import type { IncidentNote } from '../../hooks/queries/useIncidentNotes';
 import { spacing } from '../../theme';
 import IncidentNoteRow from '../incidents/IncidentNoteRow';
+import ReportTextField from './ReportTextField';
 import type { CloseoutFormState } from './useCloseoutForm';
 
 interface CloseoutIncidentFieldsProps {
@@ -50,9 +50,8 @@ export default function CloseoutIncidentFields({
       ))}
       {(hasIncident || textProps.error !== undefined) && (
         <View style={styles.section}>
-          <TextField
+          <ReportTextField
             label={t(notes.length > 0 ? 'closeout.furtherIncidentNotes' : 'closeout.incidentNotes')}
-            multiline
             {...textProps}
           />
         </View>

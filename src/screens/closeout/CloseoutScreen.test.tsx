@@ -153,6 +153,17 @@ it('asks for the signature again after a restart', async () => {
   expect(await screen.findByRole('checkbox')).not.toBeChecked();
 });
 
+it('stays on the previous screen when the user leaves during the request', async () => {
+  const app = await openForm();
+  app.api.setBehavior(SUBMIT_ENDPOINT, { delayMs: 500 });
+  await signAndSubmit();
+
+  await pressButton('Back');
+
+  await screen.findByText('Closeout submitted');
+  expect(screen.getByRole('heading', { name: 'Exams' })).toBeOnTheScreen();
+});
+
 it('saves the report on the phone when offline', async () => {
   const app = await openForm();
   await app.setConnected(false);

@@ -15,15 +15,16 @@ export default function CloseoutScreen({
   const { examId } = route.params;
   const query = combineQueries(useExam(examId), useRoster(examId));
 
+  function showReport(): void {
+    // The user can leave during the request, and `replace` would then remove another screen.
+    if (navigation.isFocused()) {
+      navigation.replace('CloseoutReport', { examId });
+    }
+  }
+
   return (
     <FormBoundary title={t('closeout.title')} query={query}>
-      {([exam, roster]) => (
-        <CloseoutForm
-          exam={exam}
-          roster={roster}
-          onSubmitted={() => navigation.replace('CloseoutReport', { examId })}
-        />
-      )}
+      {([exam, roster]) => <CloseoutForm exam={exam} roster={roster} onSubmitted={showReport} />}
     </FormBoundary>
   );
 }

@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import TextField from '../../components/TextField';
 import { useActionState } from '../../hooks/useActionState';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -23,7 +22,6 @@ interface IncidentNoteFormProps {
 
 export default function IncidentNoteForm({ exam }: IncidentNoteFormProps): ReactElement {
   const { t } = useTranslation();
-  const { showMessage } = useSnackbar();
   const { reason: disabledReason } = useActionState(exam, 'noteIncidents');
   const form = useForm({
     initialValues: { text: '' },
@@ -32,7 +30,8 @@ export default function IncidentNoteForm({ exam }: IncidentNoteFormProps): React
       await enqueueIncidentNote(exam, text);
       form.resetForm();
       Keyboard.dismiss();
-      showMessage(t('incidents.added'));
+      // A snackbar would cover the field, and the list already shows the new note.
+      AccessibilityInfo.announceForAccessibility(t('incidents.added'));
     },
   });
   useDiscardGuard(form.isDirty);
