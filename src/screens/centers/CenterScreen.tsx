@@ -18,10 +18,12 @@ export default function CenterScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { centerId } = useMembership();
-  const query = combineQueries(useVenues(centerId), useStaff(centerId));
+  const venuesQuery = useVenues(centerId);
+  const query = combineQueries(venuesQuery, useStaff(centerId));
   const [section, setSection] = useState<CenterSection>('venues');
   const [searchText, setSearchText] = useState('');
 
+  const isEmptyStateVisible = section === 'venues' && venuesQuery.data?.length === 0;
   const actionsBySection = {
     venues: { label: t('centers.venue.add'), onPress: () => navigation.navigate('VenueForm', {}) },
     staff: { label: t('staff.invite.action'), onPress: () => navigation.navigate('InviteStaff') },
@@ -39,7 +41,11 @@ export default function CenterScreen(): ReactElement {
           <CenterSelector />
         </SearchToolbar>
       }
-      action={<Button icon={Plus} variant="contrast" isCompact {...actionsBySection[section]} />}
+      action={
+        !isEmptyStateVisible && (
+          <Button icon={Plus} variant="contrast" isCompact {...actionsBySection[section]} />
+        )
+      }
     >
       <QueryBoundary
         query={query}

@@ -47,7 +47,7 @@ export default function CenterSelector(): ReactElement {
             {t(`common.roles.${role}`)}
           </AppText>
         </View>
-        <ChevronDown size={18} color={palette.text} />
+        <ChevronDown size={18} color={palette.text} style={styles.chevron} />
       </Touchable>
       <CenterSwitcherSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </View>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 8,
   },
+  chevron: { flexShrink: 0 },
   initials: { fontFamily: fontFamilies.bold },
 });

@@ -1,27 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useDeleteCenter, useUpdateCenter } from '../../hooks/queries/useCenters';
 import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
-import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
+import { selectCenter } from '../../store/preferencesStore';
 import CenterFields from './CenterFields';
 import EditFormLayout from './EditFormLayout';
 import { useCenterForm } from './useCenterForm';
 import { useDeletion } from './useDeletion';
+import { useFormCenter } from './useFormCenter';
 
 export default function EditCenterScreen({ navigation }: ScreenProps<'EditCenter'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  // A revocation selects another center, which must not receive this form's values.
-  const [center] = useState(useMembership().center);
+  const center = useFormCenter();
   const hasOtherCenters = useCurrentUser().memberships.length > 1;
   const update = useUpdateCenter(center.id);
   const deleteCenter = useDeleteCenter().mutateAsync;
 
   const form = useCenterForm(center, async values => {
     await update.mutateAsync(values);
+    // The default selection is the first center by name, which a rename can change.
+    selectCenter(center.id);
     showMessage(t('centers.saved'));
     navigation.goBack();
   });

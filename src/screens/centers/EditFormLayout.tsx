@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import FormLayout from '../../components/FormLayout';
 import type { FormStatus } from '../../hooks/useForm';
+import { spacing } from '../../theme';
 import type { Deletion } from './useDeletion';
 
 interface EditFormLayoutProps {
@@ -36,7 +38,12 @@ export default function EditFormLayout({
         variant="danger"
         isLoading={deletion.isPending}
         onPress={deletion.requestDeletion}
+        style={styles.deleteButton}
       />
     </FormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: spacing.xl },
+});

@@ -6,11 +6,10 @@ import { joinWithDots } from '../../utils/text';
 /** Keeps a matching venue with all its rooms, and any other venue with its matching rooms. */
 export function filterVenues(venues: Schemas['Venue'][], search: string): Schemas['Venue'][] {
   return venues.flatMap(venue => {
-    const venueText = `${venue.name} ${venue.addressLine}`;
-    const rooms = venue.rooms.filter(room => matchesSearch(room.name, search));
-    if (matchesSearch(venueText, search)) {
+    if (matchesSearch(`${venue.name} ${venue.addressLine}`, search)) {
       return [venue];
     }
+    const rooms = venue.rooms.filter(room => matchesSearch(room.name, search));
     return rooms.length > 0 ? [{ ...venue, rooms }] : [];
   });
 }
