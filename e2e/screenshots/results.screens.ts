@@ -55,7 +55,7 @@ test('results hidden by the center', async ({ page }) => {
   await openResults(
     page,
     'tom@northgate.example',
-    /Business English.*Completed/,
+    /IT Service.*Closed out/,
     'Hidden by your center',
   );
   await captureScreen(page, 'results-hidden-by-center');

@@ -14,6 +14,8 @@ import { useActionState } from '../../hooks/useActionState';
 import { formatFullDate } from '../../utils/time';
 import type { CandidateProps } from './types';
 
+const MAX_TITLE_LENGTH = 24;
+
 export default function CandidateHeader({ exam, candidate }: CandidateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +29,11 @@ export default function CandidateHeader({ exam, candidate }: CandidateProps): Re
       <Row gap="lg">
         <Avatar name={name} isLarge />
         <Column flex={1} gap="sm">
-          <AppText role="heading" variant="title" color="onHighlight">
+          <AppText
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            color="onHighlight"
+          >
             {name}
           </AppText>
           <Row canWrap>

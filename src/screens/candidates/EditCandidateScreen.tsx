@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import EmailField from '../../components/EmailField';
 import FormLayout from '../../components/FormLayout';
 import Notice from '../../components/Notice';
@@ -9,7 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
 import { emailSchema } from '../../utils/validation';
 import CandidateFormBoundary from './CandidateFormBoundary';
-import IdentityFields, { getIdentityValues, identitySchema } from './IdentityFields';
+import { getIdentityValues, IdDocumentFields, identitySchema, NameField } from './IdentityFields';
 import type { CandidateFormProps, CandidateProps } from './types';
 
 const schemaWithIdDocument = identitySchema.extend({ email: emailSchema });
@@ -32,6 +33,7 @@ function NewAddressNotice({ exam, candidate }: CandidateProps): ReactElement {
 function CorrectionForm({ exam, candidate, onSaved }: CandidateFormProps): ReactElement {
   const { t } = useTranslation();
   const update = useUpdateCandidate(candidate.id);
+  const emailInputRef = useRef<TextInput>(null);
   const hasIdDocument = Boolean(candidate.idDocType);
   const form = useForm({
     initialValues: { ...getIdentityValues(candidate), email: candidate.email ?? '' },
@@ -50,13 +52,20 @@ function CorrectionForm({ exam, candidate, onSaved }: CandidateFormProps): React
       form={form}
       submitLabel={t('common.save')}
     >
-      <IdentityFields form={form} hasIdDocument={hasIdDocument} />
+      <NameField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => emailInputRef.current?.focus()}
+        {...form.getTextProps('name')}
+      />
       <EmailField
+        ref={emailInputRef}
         label={t('candidates.fields.email')}
         returnKeyType="done"
         {...form.getTextProps('email')}
       />
       {hasNewAddress && <NewAddressNotice exam={exam} candidate={candidate} />}
+      {hasIdDocument && <IdDocumentFields form={form} />}
     </FormLayout>
   );
 }

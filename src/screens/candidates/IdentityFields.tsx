@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import SelectField from '../../components/SelectField';
-import TextField from '../../components/TextField';
+import TextField, { type TextFieldProps } from '../../components/TextField';
 import type { Form } from '../../hooks/useForm';
 import i18next from '../../i18n';
 import type { Schemas } from '../../services/api/types';
@@ -22,9 +22,8 @@ interface IdentityValues {
   idDocLast4: string;
 }
 
-interface IdentityFieldsProps {
+interface IdDocumentFieldsProps {
   form: Pick<Form<IdentityValues>, 'getTextProps' | 'getFieldProps'>;
-  hasIdDocument: boolean;
 }
 
 export function getIdentityValues({
@@ -35,7 +34,22 @@ export function getIdentityValues({
   return { name, idDocType: idDocType ?? null, idDocLast4: idDocLast4 ?? '' };
 }
 
-export default function IdentityFields({ form, hasIdDocument }: IdentityFieldsProps): ReactElement {
+export function NameField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <TextField
+      label={t('candidates.fields.name')}
+      hint={t('candidates.fields.nameHint')}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function IdDocumentFields({ form }: IdDocumentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const documentOptions = ID_DOCUMENT_TYPES.map(value => ({
     value,
@@ -44,34 +58,21 @@ export default function IdentityFields({ form, hasIdDocument }: IdentityFieldsPr
 
   return (
     <>
+      <SelectField
+        label={t('candidates.fields.idDocument')}
+        options={documentOptions}
+        {...form.getFieldProps('idDocType')}
+      />
+      {/* `maxLength` would keep the first 4 characters of a pasted number. */}
       <TextField
-        label={t('candidates.fields.name')}
-        hint={t('candidates.fields.nameHint')}
-        autoCapitalize="words"
+        label={t('candidates.fields.last4')}
+        hint={t('candidates.fields.last4Hint')}
+        autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        {...form.getTextProps('name')}
+        {...form.getTextProps('idDocLast4')}
       />
-      {hasIdDocument && (
-        <>
-          <SelectField
-            label={t('candidates.fields.idDocument')}
-            options={documentOptions}
-            {...form.getFieldProps('idDocType')}
-          />
-          {/* `maxLength` would keep the first 4 characters of a pasted number. */}
-          <TextField
-            label={t('candidates.fields.last4')}
-            hint={t('candidates.fields.last4Hint')}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-            {...form.getTextProps('idDocLast4')}
-          />
-        </>
-      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
 import { formatExamSubtitle } from '../../utils/examSubtitle';
 import CandidateFormBoundary from './CandidateFormBoundary';
-import IdentityFields, { getIdentityValues, identitySchema } from './IdentityFields';
+import { getIdentityValues, IdDocumentFields, identitySchema, NameField } from './IdentityFields';
 import type { CandidateFormProps } from './types';
 
 function RegistrationForm({ exam, candidate, onSaved }: CandidateFormProps): ReactElement {
@@ -30,7 +30,8 @@ function RegistrationForm({ exam, candidate, onSaved }: CandidateFormProps): Rea
       form={form}
       submitLabel={t('candidates.register.submit')}
     >
-      <IdentityFields form={form} hasIdDocument />
+      <NameField returnKeyType="done" {...form.getTextProps('name')} />
+      <IdDocumentFields form={form} />
       <Notice message={t(`candidates.register.${noticeKey}`, { email: candidate.email })} />
     </FormLayout>
   );

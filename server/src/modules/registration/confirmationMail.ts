@@ -1,11 +1,10 @@
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Mail } from '../../mail/mailer.js';
+import { PROVISIONAL_DATE_PARAGRAPH } from '../candidateMail/candidateMailContent.js';
 import { formatExamDetails } from '../exams/examDescription.js';
 import type { CandidateDescription } from './registrationLookup.js';
 
-export const PROVISIONAL_DATE_NOTE =
-  "The date is provisional until the awarding body approves the exam. We'll email you if it changes.";
-export const ID_DOCUMENT_NOTE = 'On the day, bring the ID document that you registered with.';
+export const ID_DOCUMENT_PARAGRAPH = 'On the day, bring the ID document that you registered with.';
 
 /** The event's UID is the candidate's id, so a second confirmation creates no duplicate event. */
 function createCalendarFile(
@@ -23,7 +22,7 @@ function createCalendarFile(
         end: exam.endAt,
         summary: `Exam: ${product.title}`,
         location: `${venue.name}, ${venue.addressLine}`,
-        description: `${center.name}, ${room.name}. ${ID_DOCUMENT_NOTE}`,
+        description: `${center.name}, ${room.name}. ${ID_DOCUMENT_PARAGRAPH}`,
         status:
           exam.status === 'pending_approval'
             ? ICalEventStatus.TENTATIVE
@@ -41,8 +40,8 @@ export function createConfirmationMail(description: CandidateDescription, now: D
     heading: "You're registered",
     paragraphs: [
       `Hello ${candidate.name},`,
-      `${center.name} has your registration. ${ID_DOCUMENT_NOTE}`,
-      ...(exam.status === 'pending_approval' ? [PROVISIONAL_DATE_NOTE] : []),
+      `${center.name} has your registration. ${ID_DOCUMENT_PARAGRAPH}`,
+      ...(exam.status === 'pending_approval' ? [PROVISIONAL_DATE_PARAGRAPH] : []),
       'To add the exam to your calendar, open the attached file.',
     ],
     details: formatExamDetails(description),

@@ -1,9 +1,9 @@
 import type { VNode } from 'preact';
 import { renderPage } from '../../pages/renderPage.js';
 import { formatExamDateTime } from '../../utils/time.js';
+import { PROVISIONAL_DATE_PARAGRAPH } from '../candidateMail/candidateMailContent.js';
 import { ID_DOCUMENT_LABELS } from '../candidates/idDocument.js';
 import { getRegistrationUrl, REGISTRATION_CODE_LENGTH } from '../candidates/registrationCode.js';
-import { PROVISIONAL_DATE_NOTE } from './confirmationMail.js';
 import { ExamDetails, FormField } from './pageComponents.js';
 import type { CandidateDescription } from './registrationLookup.js';
 import type { RegistrationFormValues } from './registrationSchemas.js';
@@ -89,25 +89,38 @@ function RegistrationFields({ values, fieldErrors }: RegistrationFieldsProps): V
   );
 }
 
-export function renderRegistrationForm(
-  publicUrl: string,
-  description: CandidateDescription,
-  values: RegistrationFormValues,
-  fieldErrors: Record<string, string> = {},
-): string {
-  const { candidate, exam, center } = description;
-  const action = getFormAction(getRegistrationUrl(publicUrl, candidate.registrationCode));
+function InvitationSummary({ description }: { description: CandidateDescription }): VNode {
+  const { exam, center } = description;
   const deadline = formatExamDateTime(exam.registrationDeadline, center.timezone);
-  return renderPage(
-    'Register for your exam',
+  return (
     <>
       <p>
         {center.name} has invited you. Register by <strong>{deadline}</strong>.
       </p>
-      {exam.status === 'pending_approval' && <p>{PROVISIONAL_DATE_NOTE}</p>}
+      {exam.status === 'pending_approval' && <p>{PROVISIONAL_DATE_PARAGRAPH}</p>}
       <ExamDetails description={description} />
-      <form method="post" action={action} novalidate>
-        <RegistrationFields values={values} fieldErrors={fieldErrors} />
+    </>
+  );
+}
+
+/** With `fieldErrors`, the page omits the exam's details so that the errors fit a phone's screen. */
+export function renderRegistrationForm(
+  publicUrl: string,
+  description: CandidateDescription,
+  values: RegistrationFormValues,
+  fieldErrors?: Record<string, string>,
+): string {
+  const registrationUrl = getRegistrationUrl(publicUrl, description.candidate.registrationCode);
+  return renderPage(
+    'Register for your exam',
+    <>
+      {fieldErrors ? (
+        <p role="alert">You're not registered yet. Check what is marked below.</p>
+      ) : (
+        <InvitationSummary description={description} />
+      )}
+      <form method="post" action={getFormAction(registrationUrl)} novalidate>
+        <RegistrationFields values={values} fieldErrors={fieldErrors ?? {}} />
         <button>Register</button>
       </form>
     </>,

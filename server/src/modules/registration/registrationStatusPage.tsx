@@ -1,6 +1,7 @@
 import { renderPage } from '../../pages/renderPage.js';
 import { formatExamDateTime } from '../../utils/time.js';
-import { ID_DOCUMENT_NOTE, PROVISIONAL_DATE_NOTE } from './confirmationMail.js';
+import { PROVISIONAL_DATE_PARAGRAPH } from '../candidateMail/candidateMailContent.js';
+import { ID_DOCUMENT_PARAGRAPH } from './confirmationMail.js';
 import { ExamDetails } from './pageComponents.js';
 import type { CandidateDescription, RegistrationState } from './registrationLookup.js';
 
@@ -10,14 +11,14 @@ function getStatusText(
   state: ClosedState,
   { candidate, exam, center }: CandidateDescription,
 ): { title: string; paragraphs: string[] } {
-  const rebookingNote = `Contact ${center.name} about another date.`;
+  const rebookingParagraph = `Contact ${center.name} about another date.`;
   return {
     registered: {
       title: "You're registered",
       paragraphs: [
         `Thank you, ${candidate.name}. Your confirmation and a calendar entry come by email.`,
-        ID_DOCUMENT_NOTE,
-        ...(exam.status === 'pending_approval' ? [PROVISIONAL_DATE_NOTE] : []),
+        ID_DOCUMENT_PARAGRAPH,
+        ...(exam.status === 'pending_approval' ? [PROVISIONAL_DATE_PARAGRAPH] : []),
       ],
     },
     closed: {
@@ -29,11 +30,11 @@ function getStatusText(
     },
     cancelled: {
       title: 'This exam is cancelled',
-      paragraphs: ['It will not take place.', rebookingNote],
+      paragraphs: ['It will not take place.', rebookingParagraph],
     },
     not_approved: {
       title: 'This exam will not take place',
-      paragraphs: ["The awarding body didn't approve the booking.", rebookingNote],
+      paragraphs: ["The awarding body didn't approve the booking.", rebookingParagraph],
     },
   }[state];
 }
