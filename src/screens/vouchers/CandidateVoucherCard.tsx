@@ -1,9 +1,92 @@
-// STUB
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import IconTile from '../../components/IconTile';
+import Row from '../../components/Row';
+import { useActionState } from '../../hooks/useActionState';
 import type { Schemas } from '../../services/api/types';
+import { spacing } from '../../theme';
+import { joinWithDots } from '../../utils/text';
+import UnassignVoucherButton from './UnassignVoucherButton';
+import { useExamVoucherAssignment } from './useExamVoucherAssignment';
 
-export default function CandidateVoucherCard(_props: {
+interface CandidateVoucherCardProps {
   exam: Schemas['Exam'];
   candidate: Schemas['Candidate'];
-}): null {
-  return null;
 }
+
+export default function CandidateVoucherCard({
+  exam,
+  candidate,
+}: CandidateVoucherCardProps): ReactElement | null {
+  const { id, name, voucherId, voucherCode } = candidate;
+  const { t } = useTranslation();
+  const { isHidden, isDisabled, reason } = useActionState(
+    exam,
+    voucherId ? 'unassignVouchers' : 'assignVouchers',
+  );
+  const { availability, isPending, requestAssignment } = useExamVoucherAssignment(exam, [id]);
+
+  if (voucherCode === undefined) {
+    return null;
+  }
+
+  const availabilityText = availability && t('vouchers.candidate.availableCount', availability);
+  const subtitle = voucherCode
+    ? joinWithDots(t('vouchers.candidate.label'), reason)
+    : (reason ?? availabilityText);
+  const button =
+    voucherId && voucherCode ? (
+      <UnassignVoucherButton
+        voucherId={voucherId}
+        code={voucherCode}
+        candidateName={name}
+        isDisabled={isDisabled}
+      />
+    ) : (
+      <Button
+        label={t('vouchers.assign.action')}
+        accessibilityLabel={t('vouchers.assign.title')}
+        variant="secondary"
+        isCompact
+        isDisabled={isDisabled}
+        isLoading={isPending}
+        onPress={() =>
+          requestAssignment({
+            title: t('vouchers.candidate.title', { name }),
+            message: t('vouchers.candidate.message'),
+            confirmLabel: t('vouchers.assign.title'),
+          })
+        }
+      />
+    );
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="md" justify="flex-end" canWrap>
+        <IconTile icon={Ticket} tone={voucherCode ? 'info' : 'neutral'} />
+        <Column style={styles.facts}>
+          <AppText variant="bodyStrong" selectable>
+            {voucherCode ?? t('vouchers.candidate.none')}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="small" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {!isHidden && button}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  facts: { flexBasis: 100, flexGrow: 1 },
+});
