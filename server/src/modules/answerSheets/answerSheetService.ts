@@ -6,7 +6,7 @@ import { answerSheetPages, answerSheets, candidates } from '../../db/schema/inde
 import { ConflictError, ValidationError } from '../../http/errors.js';
 import { lockCandidate } from '../candidates/candidateAccess.js';
 import { getExamAccess } from '../exams/examAccess.js';
-import { assertActionAllowed } from '../exams/examGuards.js';
+import { assertActionAllowed, requireActionWindow } from '../exams/examGuards.js';
 import { recordExamEvent } from '../history/examEvents.js';
 import { lockSheet } from './answerSheetAccess.js';
 import { assertCandidatePresent, assertSheetEditable } from './answerSheetGuards.js';
@@ -25,7 +25,8 @@ export async function listAnswerSheets(
   examId: string,
 ): Promise<AnswerSheet[]> {
   const access = await getExamAccess(context, examId);
-  assertActionAllowed('viewAnswerSheets', access, context.clock.now());
+  // The list is readable before the start too, so the app can cache it for offline use.
+  requireActionWindow('viewAnswerSheets', access);
   return selectAnswerSheets(context.db, eq(candidates.examId, examId));
 }
 
