@@ -8,7 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { durationsMs } from '../../theme';
+import { durationsMs, useAppTheme } from '../../theme';
 import { panZoom, scaleZoom } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -19,6 +19,7 @@ interface ZoomViewProps {
 
 /** Fills its parent, and zooms its children by pinch or double tap. */
 export default function ZoomView({ children }: ZoomViewProps): ReactElement {
+  const { palette } = useAppTheme();
   const viewport = useSharedValue({ width: 0, height: 0 });
   const zoom = useSharedValue({ x: 0, y: 0, scale: 1 });
 
@@ -63,7 +64,7 @@ export default function ZoomView({ children }: ZoomViewProps): ReactElement {
         onLayout={({ nativeEvent: { layout } }) =>
           viewport.set({ width: layout.width, height: layout.height })
         }
-        style={styles.viewport}
+        style={[styles.viewport, { backgroundColor: palette.highlight }]}
       >
         <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
       </View>
