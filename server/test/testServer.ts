@@ -65,6 +65,8 @@ export const { db } = dependencies;
 const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
 await once(httpServer, 'listening');
 
+export const baseUrl = `http://127.0.0.1:${httpServer.address().port}`;
+
 /** Each method takes a path and an optional JSON body, and returns a supertest request. */
 export function createApiClient(token?, server = httpServer) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTimeMs = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
       logger.info(
         {
           method: request.method,

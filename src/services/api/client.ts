@@ -16,7 +16,7 @@ const SERVER_TIME_HEADER = 'invigil-time';
 
 interface RequestOptions extends Pick<
   AxiosRequestConfig,
-  'signal' | 'timeout' | 'onUploadProgress'
+  'signal' | 'timeout' | 'onUploadProgress' | 'onDownloadProgress'
 > {
   /** Replaces the token of the current session. */
   token?: string;
