@@ -18,10 +18,10 @@ function toAttendanceEvent(update: AttendanceUpdate, subjectName: string): Histo
   return { ...event, type, createdAt: update.recordedAt };
 }
 
-/** Of an author's repeated identical marks for one candidate, only the latest is returned. */
+/** Returns each author's latest mark for a candidate, so a corrected tap is not counted twice. */
 async function listAttendanceEvents(db: Queryable, examId: string): Promise<HistoryEvent[]> {
-  const { candidateId, recordedBy, attendance, outcome, errorCode, recordedAt } = attendanceUpdates;
-  const distinctColumns = [candidates.seatNumber, recordedBy, attendance, outcome];
+  const { candidateId, recordedBy, outcome, errorCode, recordedAt } = attendanceUpdates;
+  const distinctColumns = [candidates.seatNumber, recordedBy, outcome];
   const rows = await db
     .selectDistinctOn(distinctColumns, { update: attendanceUpdates, name: candidates.name })
     .from(attendanceUpdates)
