@@ -3,7 +3,9 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { sendRequest } from '../../services/api/client';
 import type { RequestBody, Schemas } from '../../services/api/types';
 import { MEMORY_ONLY_QUERY } from '../../services/cache/queryClient';
+import { useDeviceServices } from '../../services/device/DeviceServicesContext';
 import { useSessionManager } from '../../services/RuntimeProvider';
+import { useCurrentUser } from './useCurrentUser';
 
 export function usePasswordStatus(): UseQueryResult<Schemas['PasswordStatus']> {
   return useQuery({
@@ -23,5 +25,16 @@ export function useChangePassword(): UseMutationResult<
 
 export function useDeleteUser(): UseMutationResult<void, Error, void> {
   const { signOut } = useSessionManager();
-  return useMutation({ mutationFn: () => sendRequest('DELETE /me', {}), onSuccess: signOut });
+  const { keyValueStorage } = useDeviceServices();
+  const userId = useCurrentUser().id;
+
+  return useMutation({
+    mutationFn: () => sendRequest('DELETE /me', {}),
+    async onSuccess() {
+      await signOut();
+      // Sign-out keeps the write queue and drafts, whose storage keys contain `userId`.
+      const keys = await keyValueStorage.getAllKeys();
+      await keyValueStorage.removeMany(keys.filter(key => key.includes(userId)));
+    },
+  });
 }

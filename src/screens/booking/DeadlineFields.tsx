@@ -16,7 +16,7 @@ export default function DeadlineFields({
 }: FieldGroupProps): ReactElement {
   const { t } = useTranslation();
   const deadline = form.getFieldProps('registrationDeadline');
-  const pickerProps = { timeZone, isDisabled };
+  const pickerProps = { timeZone, isDisabled, hasError: Boolean(deadline.error) };
   const today = toLocalDateTime(getServerTime(), timeZone).date;
   const examDate = form.values.startAt.date;
 

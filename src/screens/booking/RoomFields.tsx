@@ -53,7 +53,7 @@ export default function RoomFields({
           detail: t('common.seatCount', { count: capacity }),
         }))}
         placeholder={venue ? undefined : t('booking.fields.venueFirst')}
-        error={hasClash ? t('booking.errors.roomBooked') : roomProps.error}
+        error={hasClash ? t('booking.errors.roomBooked') : venue && roomProps.error}
         isDisabled={isDisabled || !venue}
       />
       {editableSlot && roomProps.value !== '' && (

@@ -10,6 +10,16 @@ import FieldColumn from './FieldColumn';
 import type { FieldGroupProps } from './fieldGroupProps';
 import ProctorClashNotice from './ProctorClashNotice';
 
+const MIN_FIELD_WIDTH = 160;
+const AVERAGE_CHARACTER_WIDTH = 9;
+const FIELD_PADDING_WIDTH = 58;
+
+/** A long name takes a row of its own instead of wrapping in half a row. */
+function estimateFieldWidth(member: Schemas['StaffMember'] | undefined): number {
+  const nameLength = member ? getMemberName(member).length : 0;
+  return Math.max(MIN_FIELD_WIDTH, FIELD_PADDING_WIDTH + nameLength * AVERAGE_CHARACTER_WIDTH);
+}
+
 export default function StaffFields({
   form,
   options,
@@ -18,6 +28,7 @@ export default function StaffFields({
 }: FieldGroupProps): ReactElement {
   const { t } = useTranslation();
   const proctor = options.proctors.find(({ userId }) => userId === form.values.proctorId);
+  const trainer = options.trainers.find(({ userId }) => userId === form.values.trainerId);
 
   function toOption(member: Schemas['StaffMember']): SelectOption<string> {
     return {
@@ -30,7 +41,7 @@ export default function StaffFields({
   return (
     <>
       <Row align="flex-start" canWrap>
-        <FieldColumn baseWidth={170}>
+        <FieldColumn baseWidth={estimateFieldWidth(proctor)}>
           <SelectField
             {...form.getFieldProps('proctorId')}
             label={t('common.roles.proctor')}
@@ -38,7 +49,7 @@ export default function StaffFields({
             isDisabled={isDisabled}
           />
         </FieldColumn>
-        <FieldColumn baseWidth={150}>
+        <FieldColumn baseWidth={estimateFieldWidth(trainer)}>
           <SelectField
             {...form.getFieldProps('trainerId')}
             label={t('booking.fields.trainer')}

@@ -21,7 +21,7 @@ export default function TimeFields({
   const { t } = useTranslation();
   const start = form.getFieldProps('startAt');
   const { error: durationError, ...durationProps } = form.getTextProps('durationMin');
-  const pickerProps = { timeZone, isDisabled };
+  const pickerProps = { timeZone, isDisabled, hasError: Boolean(start.error) };
 
   function changeStart(startAt: LocalDateTime): void {
     form.updateValues(getStartValues(form.values, startAt, timeZone));
@@ -60,6 +60,7 @@ export default function TimeFields({
             maxLength={4}
             selectTextOnFocus
             readOnly={isDisabled}
+            hasError={Boolean(durationError)}
             style={styles.durationInput}
             trailing={
               <AppText variant="small" color="textSecondary" style={styles.durationUnit}>

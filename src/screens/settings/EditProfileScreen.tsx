@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../components/Avatar';
-import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import FormLayout from '../../components/FormLayout';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
@@ -16,7 +14,7 @@ export default function EditProfileScreen({
 }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const { displayName, email } = useCurrentUser();
+  const { email } = useCurrentUser();
   const form = useProfileForm(() => {
     showMessage(t('settings.profile.success'));
     navigation.goBack();
@@ -24,9 +22,6 @@ export default function EditProfileScreen({
 
   return (
     <FormLayout form={form} title={t('settings.profile.title')} submitLabel={t('common.save')}>
-      <Column align="center">
-        <Avatar name={displayName} isLarge />
-      </Column>
       <FormField hint={t('auth.profile.message')}>
         <DisplayNameField form={form} />
       </FormField>

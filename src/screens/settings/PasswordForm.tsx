@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -52,23 +53,36 @@ export default function PasswordForm({
   return (
     <FormLayout form={form} title={title} submitLabel={t('settings.password.submit')}>
       {method === 'password' && (
-        <PasswordField
-          {...form.getTextProps('currentPassword')}
-          {...firstFieldProps}
-          label={t('settings.password.current')}
-          autoComplete="current-password"
-        />
+        <>
+          <PasswordField
+            {...form.getTextProps('currentPassword')}
+            {...firstFieldProps}
+            label={t('settings.password.current')}
+            autoComplete="current-password"
+          />
+          <Button
+            label={t('settings.password.forgot')}
+            variant="secondary"
+            icon={Mail}
+            isCompact
+            isLoading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate(email, { onError: showError })}
+          />
+        </>
       )}
       {method === 'code' && (
-        <TextField
-          {...form.getTextProps('code')}
-          {...firstFieldProps}
-          label={t('auth.verify.code')}
-          hint={t('settings.password.codeSent', { email })}
-          keyboardType="number-pad"
-          autoComplete="one-time-code"
-          maxLength={CODE_LENGTH}
-        />
+        <>
+          <TextField
+            {...form.getTextProps('code')}
+            {...firstFieldProps}
+            label={t('auth.verify.code')}
+            hint={t('settings.password.codeSent', { email })}
+            keyboardType="number-pad"
+            autoComplete="one-time-code"
+            maxLength={CODE_LENGTH}
+          />
+          <ResendCodeButton email={email} onResent={() => form.updateValues({ code: '' })} />
+        </>
       )}
       <PasswordField
         {...form.getTextProps('newPassword')}
@@ -80,18 +94,6 @@ export default function PasswordForm({
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
-      {method === 'password' && (
-        <Button
-          label={t('settings.password.forgot')}
-          variant="secondary"
-          isCompact
-          isLoading={codeRequest.isPending}
-          onPress={() => codeRequest.mutate(email, { onError: showError })}
-        />
-      )}
-      {method === 'code' && (
-        <ResendCodeButton email={email} onResent={() => form.updateValues({ code: '' })} />
-      )}
     </FormLayout>
   );
 }
