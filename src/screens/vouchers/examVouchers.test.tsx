@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EXAM_IDS, getCandidateId } from '../../../dev/fakeApi/coreData';
 import { createTestApp } from '../../../test/testApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressTab } from '../../../test/userActions';
 
 describe('on Exam detail', () => {
   async function openMenu(app = createTestApp()) {
