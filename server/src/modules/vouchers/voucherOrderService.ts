@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
-import type { Queryable } from '../../db/client.js';
+import { runInTransaction, type Queryable } from '../../db/client.js';
 import { examProducts, users, voucherOrders } from '../../db/schema/index.js';
 import { ConflictError, FieldError } from '../../http/errors.js';
 import {
@@ -12,6 +12,7 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
+import { lockManagedCenter } from '../centers/centerLock.js';
 import type { VoucherOrderBody, VoucherOrderDetail } from './voucherSchemas.js';
 
 function selectOrders(
@@ -52,15 +53,17 @@ export async function createVoucherOrder(
   centerId: string,
   { id = randomUUID(), productId, quantity }: VoucherOrderBody,
 ): Promise<VoucherOrderDetail> {
-  await getManagedCenter(db, centerId, user.id);
-  if ((await db.$count(examProducts, eq(examProducts.id, productId))) === 0) {
-    throw new FieldError('productId', 'unknown_product', 'Choose an exam from the list.');
-  }
+  await runInTransaction(db, async tx => {
+    await lockManagedCenter(tx, centerId, user.id, 'share');
+    if ((await tx.$count(examProducts, eq(examProducts.id, productId))) === 0) {
+      throw new FieldError('productId', 'unknown_product', 'Choose an exam from the list.');
+    }
 
-  await db
-    .insert(voucherOrders)
-    .values({ id, centerId, productId, quantity, createdBy: user.id, createdAt: clock.now() })
-    .onConflictDoNothing({ target: voucherOrders.id });
+    await tx
+      .insert(voucherOrders)
+      .values({ id, centerId, productId, quantity, createdBy: user.id, createdAt: clock.now() })
+      .onConflictDoNothing({ target: voucherOrders.id });
+  });
 
   const [order] = await selectOrders(db, centerId, eq(voucherOrders.id, id));
   if (order?.productId !== productId || order.quantity !== quantity) {
