@@ -18,12 +18,7 @@ const getRecordsQuery = definePreparedQuery(db =>
   db
     .select()
     .from(attendanceUpdates)
-    .where(
-      and(
-        sql`${attendanceUpdates.operationId} = any(${placeholder('operationIds')})`,
-        eq(attendanceUpdates.examId, placeholder('examId')),
-      ),
-    )
+    .where(sql`${attendanceUpdates.operationId} = any(${placeholder('operationIds')})`)
     .prepare('list_attendance_records'),
 );
 
@@ -91,8 +86,10 @@ export async function findRecords(
   operationIds: string[],
 ): Promise<Map<string, AttendanceRecord>> {
   const records =
-    operationIds.length > 0 ? await getRecordsQuery(tx).execute({ examId, operationIds }) : [];
-  return new Map(records.map(record => [record.operationId, record]));
+    operationIds.length > 0 ? await getRecordsQuery(tx).execute({ operationIds }) : [];
+  // With this condition in SQL, the generic plan also scans every index entry of the exam.
+  const examRecords = records.filter(record => record.examId === examId);
+  return new Map(examRecords.map(record => [record.operationId, record]));
 }
 
 export function listCandidateStates(
