@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
 import ListCardItem from '../../components/ListCardItem';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
@@ -34,7 +35,6 @@ function AttendanceRow({
   const subtitle = joinWithDots(
     seatNumber !== undefined && t('common.seatNumber', { seatNumber }),
     registered ? formatIdDocument(candidate) : t('attendance.notRegistered'),
-    extraTimeMin > 0 && t('attendance.extraTime', { duration: formatMinutes(extraTimeMin) }),
   );
 
   return (
@@ -56,7 +56,13 @@ function AttendanceRow({
             ))}
           </Row>
         }
-      />
+      >
+        {extraTimeMin > 0 && (
+          <AppText variant="caption" tone="info">
+            {t('attendance.extraTime', { duration: formatMinutes(extraTimeMin) })}
+          </AppText>
+        )}
+      </ListRow>
     </ListCardItem>
   );
 }

@@ -9,6 +9,7 @@ import Skeleton from '../../components/Skeleton';
 import { useExam } from '../../hooks/queries/useExams';
 import { useRoster } from '../../hooks/queries/useRoster';
 import type { ScreenProps } from '../../navigation/types';
+import { isAccessError } from '../../services/api/RequestError';
 import { sizes } from '../../theme';
 import { combineQueries } from '../../utils/queryState';
 import PendingSyncBadge from '../sync/PendingSyncBadge';
@@ -34,7 +35,7 @@ export default function AttendanceScreen({
   const { t } = useTranslation();
   const { examId, filter } = route.params;
   const query = combineQueries(useExam(examId), useRoster(examId, POLLING_INTERVAL_MS));
-  const [exam, roster] = query.data ?? [];
+  const [exam, roster] = query.data && !isAccessError(query.error) ? query.data : [];
 
   return (
     <ScreenLayout

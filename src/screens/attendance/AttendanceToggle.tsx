@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   toggle: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 7,
     borderWidth: 1,
     borderRadius: radii.chip,
   },

@@ -33,5 +33,5 @@ export default function SyncAttentionNotice({
 }
 
 const styles = StyleSheet.create({
-  margins: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  margins: { marginTop: spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -54,8 +54,8 @@ export function createQueueStorage(storage: KeyValueStorage, userId: string): Qu
       return entries.map(entry => entry.item);
     },
     async writeChanges(storedItems, nextItems) {
-      const unchangedItems = new Set(storedItems);
-      const changedItems = nextItems.filter(item => !unchangedItems.has(item));
+      const storedItemSet = new Set(storedItems);
+      const changedItems = nextItems.filter(item => !storedItemSet.has(item));
       if (changedItems.length > 0) {
         await storage.setMany(
           Object.fromEntries(changedItems.map(item => [getKey(item), serializeEntry(item)])),

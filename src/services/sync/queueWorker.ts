@@ -81,13 +81,19 @@ export function createQueueWorker(
     await activeFlushes.get(examId);
   }
 
+  /** An attempt in flight began before the reconnection or Retry, so its failure does not count. */
+  async function restartFlush(examId: string): Promise<void> {
+    await activeFlushes.get(examId);
+    retryDelaysMs.delete(examId);
+    await flushExam(examId);
+  }
+
   return {
     flushExam,
     async flushAllExams() {
-      retryDelaysMs.clear();
       useQueueStore.setState({ sendErrors: {} });
       const examIds = new Set(queue.getItems().map(item => item.examId));
-      await Promise.all(Array.from(examIds, flushExam));
+      await Promise.all(Array.from(examIds, restartFlush));
     },
     stop: () => retryTimers.forEach(timer => clearTimeout(timer)),
   };
