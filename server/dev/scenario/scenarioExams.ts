@@ -38,7 +38,7 @@ export async function createEmptyExam(
 ): Promise<Exam> {
   const startAt = addMilliseconds(
     dependencies.clock.now(),
-    status === 'approved' ? 7 * DAY_MS : -2 * HOUR_MS,
+    ['pending_approval', 'approved'].includes(status) ? 7 * DAY_MS : -2 * HOUR_MS,
   );
   const row = {
     centerId,
