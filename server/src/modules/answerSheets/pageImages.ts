@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { ValidationError } from '../../http/errors.js';
 
@@ -22,8 +23,9 @@ export interface PageImages {
 }
 
 /** Runs before sharp, which would also parse SVG and other formats that no camera produces. */
-function assertPhotoFormat(photo: Buffer): void {
-  const signature = photo.toString('latin1', 0, SIGNATURE_BYTES);
+async function assertPhotoFormat(filePath: string): Promise<void> {
+  const header = await buffer(createReadStream(filePath, { end: SIGNATURE_BYTES - 1 }));
+  const signature = header.toString('latin1');
   if (HEIC_SIGNATURE_PATTERN.test(signature)) {
     throw new ValidationError(
       'image_format_unsupported',
@@ -39,8 +41,8 @@ function throwDamagedImageError(): never {
   throw new ValidationError('image_damaged', 'This photo is damaged or incomplete. Take it again.');
 }
 
-export async function createPageImages(photo: Buffer): Promise<PageImages> {
-  assertPhotoFormat(photo);
+/** `photo` is a file's content or its path. */
+export async function createPageImages(photo: Buffer | string): Promise<PageImages> {
   // The default, `failOn: 'warning'`, refuses the valid JPEG files of some Android cameras.
   const image = sharp(photo, { failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwDamagedImageError);
@@ -52,10 +54,12 @@ export async function createPageImages(photo: Buffer): Promise<PageImages> {
   }
 
   const page = await image
-    .autoOrient()
     .resize(PAGE_EDGE_PIXELS, PAGE_EDGE_PIXELS, RESIZE_OPTIONS)
+    // Rotation holds the whole image in memory, so it follows the resize.
+    .autoOrient()
     .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
+    // Optimized coding would hold a second copy.
+    .jpeg({ quality: 85, optimizeCoding: false })
     .toBuffer()
     .catch(throwDamagedImageError);
   const thumbnail = await sharp(page)
@@ -66,9 +70,10 @@ export async function createPageImages(photo: Buffer): Promise<PageImages> {
 
 let decodeQueue: Promise<unknown> = Promise.resolve();
 
-/** Reads and decodes one file at a time, so memory use is independent of the upload count. */
-export function decodeUploadedPhoto(filePath: string): Promise<PageImages> {
-  const images = decodeQueue.then(async () => createPageImages(await readFile(filePath)));
+/** Decodes one file at a time, so memory use is independent of the upload count. */
+export async function decodeUploadedPhoto(filePath: string): Promise<PageImages> {
+  await assertPhotoFormat(filePath);
+  const images = decodeQueue.then(() => createPageImages(filePath));
   decodeQueue = Promise.allSettled([images]);
   return images;
 }
