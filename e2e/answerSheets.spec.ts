@@ -19,6 +19,12 @@ async function openSheetWithPages(page, pageCount) {
   return candidate;
 }
 
+async function holdPage(page, pageNumber) {
+  await getPageTile(page, pageNumber).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+}
+
 test('offers Settings and uploads from the photo library when the camera is denied', async ({
   page,
 }) => {
@@ -38,14 +44,21 @@ test('reorders pages by dragging', async ({ page }) => {
   const candidate = await openSheetWithPages(page, 3);
   const [firstId, secondId, thirdId] = await listPageIds(candidate);
 
-  await getPageTile(page, 1).hover();
+  await holdPage(page, 1);
   const target = await getPageTile(page, 3).boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
   await page.mouse.up();
 
   await expect.poll(() => listPageIds(candidate)).toEqual([secondId, thirdId, firstId]);
+});
+
+test('scrolls while a page is dragged to the bottom edge', async ({ page }) => {
+  await openSheetWithPages(page, 8);
+
+  await holdPage(page, 1);
+  await page.mouse.move(100, 760, { steps: 20 });
+
+  await expect(getButton(page, 'Take photo')).toBeInViewport();
 });
 
 test('zooms a page on a double tap', async ({ page }) => {

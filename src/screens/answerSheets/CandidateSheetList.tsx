@@ -13,7 +13,7 @@ import SectionHeader from '../../components/SectionHeader';
 import type { ExamSheets } from '../../hooks/queries/useAnswerSheets';
 import { useActionState } from '../../hooks/useActionState';
 import { retryPageUploads } from '../../store/pageUploadStore';
-import { matchesSearch } from '../../utils/search';
+import { matchesNameOrSeat } from '../../utils/candidateSearch';
 import CameraDeniedCard from './CameraDeniedCard';
 import CandidateSheetRow from './CandidateSheetRow';
 
@@ -69,7 +69,7 @@ export default function CandidateSheetList({ exam, entries, canEdit }: ExamSheet
   const unsubmittedEntries = entries.filter(entry => !entry.isSubmitted);
   const isComplete = entries.length > 0 && unsubmittedEntries.length === 0;
   const matches = entries.filter(({ candidate }) =>
-    matchesSearch(`${candidate.name} ${candidate.seatNumber}`, searchText),
+    matchesNameOrSeat(candidate, searchText.trim()),
   );
 
   return (

@@ -34,7 +34,7 @@ export default function PageImage({ fileUrl, label, resizeMode }: PageImageProps
 
   if (status === 'failed') {
     return (
-      <View style={styles.container}>
+      <View style={[styles.container, { backgroundColor: palette.surface }]}>
         <ImageOff size={28} color={palette.textSecondary} />
         <AppText variant="caption" color="textSecondary" isCentered style={styles.message}>
           {t('answerSheets.page.loadFailed')}
@@ -44,7 +44,7 @@ export default function PageImage({ fileUrl, label, resizeMode }: PageImageProps
   }
   return (
     <View style={styles.container}>
-      {status === 'loading' && <ActivityIndicator aria-hidden color={palette.textSecondary} />}
+      {status === 'loading' && <ActivityIndicator aria-hidden color={palette.inputBorder} />}
       <AuthenticatedImage
         file={getRemoteFile(fileUrl)}
         accessibilityLabel={label}
