@@ -1,6 +1,6 @@
 import { insertRow } from './support/database';
 import { createTestCenter, createTestExam, createUniqueEmail } from './support/factories';
-import { openCenterTab } from './support/staffActions';
+import { createFirstCenter, openCenterTab } from './support/staffActions';
 import { expect, test } from './support/test';
 import {
   enterText,
@@ -23,16 +23,7 @@ test('a new manager creates a center, a venue and a room, and sees them in the C
   await page.goto('/');
   await signUpWithCode(page, createUniqueEmail('nora'), 'Nora Haddad');
 
-  await pressButton(page, 'Create a center');
-  await enterText(page, 'Center name', 'Harbour Skills Academy');
-  await pressButton(page, 'Create center');
-  await pressButton(page, 'Add a venue and room');
-  await enterText(page, 'Venue name', 'Dockside');
-  await enterText(page, 'Address', '1 Quay Street, Bristol');
-  await pressButton(page, 'Add venue');
-  await enterText(page, 'Room name', 'Studio');
-  await enterText(page, 'Capacity', '20');
-  await pressButton(page, 'Add room');
+  await createFirstCenter(page);
   await pressTab(page, 'Center');
 
   await expect(getButton(page, /^Harbour Skills Academy/)).toBeVisible();

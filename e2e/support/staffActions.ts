@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { insertRow } from './database';
 import { DAY_MS, getTimeAfter } from './factories';
-import { pressTab, signIn } from './userActions';
+import { enterText, pressButton, pressTab, signIn } from './userActions';
 
 /** Creates a proctor's invitation and returns the token of its link. */
 export async function createTestInvitation(center, email, overrides = {}) {
@@ -31,4 +31,18 @@ export async function openCenterTab(page, email) {
 export async function openStaffList(page, email) {
   await openCenterTab(page, email);
   await pressTab(page, 'Staff');
+}
+
+/** Starts on the Welcome screen, and adds a center with one venue and a 20-seat room. */
+export async function createFirstCenter(page) {
+  await pressButton(page, 'Create a center');
+  await enterText(page, 'Center name', 'Harbour Skills Academy');
+  await pressButton(page, 'Create center');
+  await pressButton(page, 'Add a venue and room');
+  await enterText(page, 'Venue name', 'Dockside');
+  await enterText(page, 'Address', '1 Quay Street, Bristol');
+  await pressButton(page, 'Add venue');
+  await enterText(page, 'Room name', 'Studio');
+  await enterText(page, 'Capacity', '20');
+  await pressButton(page, 'Add room');
 }
