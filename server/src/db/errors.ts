@@ -1,13 +1,21 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources and
-// operator intervention. 55000 is a database that does not accept connections.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|55000)/;
+const TRANSIENT_SQLSTATE_PREFIXES = [
+  '08', // Connection exception
+  '25006', // Write to a read-only server, as during a failover
+  '25P03', // idle_in_transaction_session_timeout
+  '40', // Deadlock or serialization failure
+  '53', // Insufficient resources
+  '55000', // The database does not accept connections
+  '55P03', // lock_timeout
+  '57', // Shutdown, start-up or statement_timeout
+];
 const SOCKET_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
   'EPIPE',
@@ -15,7 +23,7 @@ const SOCKET_ERROR_CODES = [
 ];
 // pg reports these connection failures as plain errors without a code.
 const CONNECTION_MESSAGE_PATTERN =
-  /^Connection terminated|not queryable|timeout exceeded when trying to connect/;
+  /^Connection terminated|^Query read timeout|not queryable|timeout exceeded when trying to connect/;
 
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
@@ -33,7 +41,7 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
 export function isDatabaseUnavailable(error: unknown): boolean {
   const cause = unwrapQueryError(error);
   if (cause instanceof pg.DatabaseError) {
-    return TRANSIENT_SQLSTATE_PATTERN.test(cause.code ?? '');
+    return TRANSIENT_SQLSTATE_PREFIXES.some(prefix => cause.code?.startsWith(prefix));
   }
   if (!(cause instanceof Error)) {
     return false;

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../context.js';
-import { outboxMessages, type OutboxMessage } from '../db/schema/index.js';
+import type { Queryable } from '../db/client.js';
+import { candidates, exams, outboxMessages, type OutboxMessage } from '../db/schema/index.js';
 import { MailError } from '../mail/MailError.js';
 import { MAX_SMTP_CONNECTIONS } from '../mail/smtpMailer.js';
 import { deliverCandidateMessage } from '../modules/candidateMail/candidateMailDelivery.js';
@@ -11,6 +12,17 @@ const BATCH_SIZE = MAX_SMTP_CONNECTIONS - 2;
 const LEASE_MS = 2 * MINUTE_MS;
 const MAX_NOTICE_ATTEMPTS = 60;
 
+/** A delivery cannot be recorded while its exam is locked, so the mail would be sent again. */
+function hasNoLockedExam(db: Queryable): SQL | undefined {
+  const unlockedExam = db
+    .select({ id: exams.id })
+    .from(exams)
+    .innerJoin(candidates, eq(candidates.examId, exams.id))
+    .where(eq(candidates.id, outboxMessages.candidateId))
+    .for('share', { of: exams, skipLocked: true });
+  return or(isNull(outboxMessages.candidateId), exists(unlockedExam));
+}
+
 async function claimMessages({ db, clock }: Dependencies): Promise<OutboxMessage[]> {
   const now = clock.now();
   const isUnlocked = or(isNull(outboxMessages.lockedUntil), lte(outboxMessages.lockedUntil, now));
@@ -18,7 +30,7 @@ async function claimMessages({ db, clock }: Dependencies): Promise<OutboxMessage
     db
       .select({ id: outboxMessages.id })
       .from(outboxMessages)
-      .where(and(eq(outboxMessages.status, 'pending'), isUnlocked))
+      .where(and(eq(outboxMessages.status, 'pending'), isUnlocked, hasNoLockedExam(db)))
       .orderBy(outboxMessages.createdAt)
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true }),
