@@ -9,11 +9,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runAdminQuery(
+export async function runAdminQuery(
   databaseUrl: string,
   text: string,
   values: string[] = [],
