@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../components/ConfirmDialog/ConfirmProvider';
 import { useSessionManager } from '../services/RuntimeProvider';
+import { usePageUploadStore } from '../store/pageUploadStore';
 import { isRefused, useQueueStore } from '../store/queueStore';
 
-/** Returns a function that signs out, after a warning when the write queue has unsent items. */
+/** Returns a function that signs out, after a warning when queue items or pages are unsent. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirmation();
 
   return async () => {
-    const unsentCount = useQueueStore.getState().items.filter(item => !isRefused(item)).length;
+    const unsentCount =
+      useQueueStore.getState().items.filter(item => !isRefused(item)).length +
+      usePageUploadStore.getState().uploads.length;
     const isConfirmed =
       unsentCount === 0 ||
       (await requestConfirmation({

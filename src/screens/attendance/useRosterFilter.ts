@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { Schemas } from '../../services/api/types';
-import { matchesSearch } from '../../utils/search';
+import { matchesNameOrSeat } from '../../utils/candidateSearch';
 
 export type AttendanceFilter = Schemas['Attendance'] | undefined;
 
@@ -12,10 +12,6 @@ interface RosterFilter {
   setSearchText(searchText: string): void;
   /** Lists the candidate until the filter changes, so that no other row moves under the finger. */
   retainCandidate(candidateId: string): void;
-}
-
-function matchesNameOrSeat({ name, seatNumber }: Schemas['Candidate'], query: string): boolean {
-  return query === '' || Number(query) === seatNumber || matchesSearch(name, query);
 }
 
 export function useRosterFilter(

@@ -4,6 +4,7 @@ import { createTestApp } from '../../../test/testApp';
 import { ATTENDANCE_ENDPOINT, createErrorBehavior } from '../../../test/testQueue';
 import { pressButton, pressControl, pressTab } from '../../../test/userActions';
 import { enqueueCloseout } from '../../services/sync/queueActions';
+import { addPageUploads } from '../../store/pageUploadStore';
 
 async function markAmaraAbsent(app) {
   await app.launch('Attendance', { examId: EXAM_IDS.started });
@@ -61,6 +62,19 @@ it('sends pending marks at once on Retry', async () => {
   await pressButton('Retry');
 
   expect(api.getRequests(ATTENDANCE_ENDPOINT).length).toBeGreaterThan(requestCount);
+});
+
+it('does not say that everything is sent while a page is not uploaded', async () => {
+  const app = createTestApp('proctor');
+  const photo = { uri: 'file:///page.jpg', name: 'page.jpg', mimeType: 'image/jpeg' };
+  await app.launch('Sync');
+  await screen.findByText('Everything is sent');
+  await app.setConnected(false);
+
+  await act(async () => addPageUploads(EXAM_IDS.started, app.api.data.candidates[0].id, [photo]));
+
+  expect(await screen.findByText('1 answer sheet page')).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen();
 });
 
 it('says who had marked Present, and when', async () => {

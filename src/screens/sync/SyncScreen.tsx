@@ -9,9 +9,11 @@ import ScreenList from '../../components/ScreenList';
 import SectionHeader from '../../components/SectionHeader';
 import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { dismissQueueItems } from '../../services/sync/queueActions';
+import { usePageUploadStore } from '../../store/pageUploadStore';
 import { hasConflict, isPending, isRefused, useQueueStore } from '../../store/queueStore';
 import ConflictCard from './ConflictCard';
 import OfflineExamsSection from './OfflineExamsSection';
+import PageUploadsSection from './PageUploadsSection';
 import PendingSection from './PendingSection';
 import { groupItems } from './queueItemGroups';
 import RefusalCard from './RefusalCard';
@@ -20,10 +22,11 @@ export default function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const reportWrite = useQueueWrite();
   const items = useQueueStore(state => state.items);
+  const uploads = usePageUploadStore(state => state.uploads);
   const conflicts = items.filter(hasConflict);
 
   function renderHeader(): ReactElement | null {
-    if (items.length === 0) {
+    if (items.length === 0 && uploads.length === 0) {
       return (
         <EmptyState icon={CircleCheck} title={t('sync.allSent')} message={t('sync.allSentHint')} />
       );
@@ -60,6 +63,7 @@ export default function SyncScreen(): ReactElement {
               <RefusalCard key={group[0].operationId} group={group} />
             ))}
             <PendingSection />
+            {uploads.length > 0 && <PageUploadsSection uploads={uploads} />}
             <OfflineExamsSection />
           </Column>
         }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { usePageUploadStore } from '../../store/pageUploadStore';
 import {
   hasConflict,
   selectPendingCount,
@@ -7,10 +8,11 @@ import {
 } from '../../store/queueStore';
 import type { Tone } from '../../theme';
 
-/** Summarizes the write queue in one line. */
+/** Summarizes the write queue and the page uploads in one line. */
 export function useSyncStatus(): { message: string; tone: Tone } {
   const { t } = useTranslation();
-  const pendingCount = useQueueStore(selectPendingCount);
+  const pageCount = usePageUploadStore(state => state.uploads.length);
+  const pendingCount = useQueueStore(selectPendingCount) + pageCount;
   const unresolvedCount = useQueueStore(selectUnresolvedCount);
   const conflict = useQueueStore(({ items }) => items.find(hasConflict));
 

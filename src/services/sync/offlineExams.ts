@@ -3,6 +3,7 @@ import { noop, type InfiniteData } from '@tanstack/react-query';
 import { getServerTime } from '../../store/clockStore';
 import { getDisplayStatus, isAwaitingStart } from '../../utils/examStatus';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import { answerSheetQueries } from '../answerSheets/answerSheetCache';
 import type { ResponseBody, Schemas } from '../api/types';
 import { closeoutQueries } from '../cache/closeoutQueries';
 import { flattenPages } from '../cache/pagination';
@@ -66,18 +67,17 @@ async function prefetchExam(summary: Schemas['ExamSummary']): Promise<void> {
   const hasChanged = COMPARED_FIELDS.some(field => cachedExam?.[field] !== summary[field]);
   const staleTime = hasChanged ? 0 : STALE_TIME_MS;
 
-  await Promise.all([
-    queryClient.query({ ...examQuery, staleTime }).catch(noop),
-    queryClient.query({ ...examQueries.createRoster(summary.id), staleTime }).catch(noop),
+  await Promise.allSettled([
+    queryClient.query({ ...examQuery, staleTime }),
+    queryClient.query({ ...examQueries.createRoster(summary.id), staleTime }),
   ]);
-  if (queryClient.getQueryData(examQuery.queryKey)?.actionWindows.noteIncidents) {
-    await queryClient
-      .query({
-        ...closeoutQueries.createIncidentNotes(summary.id),
-        staleTime,
-      })
-      .catch(noop);
-  }
+  const actionWindows = queryClient.getQueryData(examQuery.queryKey)?.actionWindows;
+  await Promise.allSettled([
+    actionWindows?.noteIncidents &&
+      queryClient.query({ ...closeoutQueries.createIncidentNotes(summary.id), staleTime }),
+    actionWindows?.viewAnswerSheets &&
+      queryClient.query({ ...answerSheetQueries.createList(summary.id), staleTime }),
+  ]);
 }
 
 /** Caches the exams of all the user's centers that are needed offline, one exam at a time. */
