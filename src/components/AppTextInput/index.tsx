@@ -9,13 +9,14 @@ export interface AppTextInputProps extends TextInputProps {
 /** A themed input without a frame, which fills its row. */
 export default function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
   const { palette, colorScheme } = useAppTheme();
+  const textColor = inputProps.readOnly ? palette.textSecondary : palette.text;
 
   return (
     <TextInput
       keyboardAppearance={colorScheme}
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.text}
-      style={[styles.input, { color: palette.text }, style]}
+      style={[styles.input, { color: textColor }, style]}
       {...inputProps}
     />
   );
