@@ -1,13 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
-import { candidates } from '../../src/db/schema/index.js';
-import {
-  createAttendanceFixture,
-  createUpdate,
-  getAttendance,
-  listOutcomes,
-  postAttendance,
-} from '../attendance.js';
-import { environment } from '../testServer.js';
+import { attendanceUpdates, candidates } from '../../src/db/schema/index.js';
+import { createAttendanceFixture, createUpdate, postAttendance } from '../attendance.js';
+import { db, environment } from '../testServer.js';
 import { lockRow } from './rowLock.js';
 import { startServerProcess } from './serverProcess.js';
 import { startTcpProxy } from './tcpProxy.js';
@@ -49,10 +43,11 @@ it('rolls back a transaction during which PostgreSQL stopped responding', async 
   await lock.releaseLock();
   const interruptedResponse = await outcome;
   databaseProxy.resumeTraffic();
+  // On a reused connection, this request's COMMIT would also store the interrupted update.
+  await markCandidate('present').expect(200);
 
   expect(interruptedResponse.status).toBe(503);
-  expect(listOutcomes(await markCandidate('present').expect(200))).toEqual(['applied']);
-  expect(await getAttendance(candidate)).toBe('present');
+  expect(await db.select().from(attendanceUpdates)).toMatchObject([{ attendance: 'present' }]);
 });
 
 it('responds with 503 to a sign-in code request until SMTP responds again', async () => {
