@@ -3,15 +3,17 @@ import { usePreferencesStore } from '../store/preferencesStore';
 import { useCurrentUser } from './queries/useCurrentUser';
 
 /** Returns the membership of the selected center, or undefined for a user without a center. */
-export function useOptionalMembership(): Schemas['Membership'] | undefined {
-  const { memberships } = useCurrentUser();
+export function useSelectedMembership(
+  user: Schemas['CurrentUser'] | undefined,
+): Schemas['Membership'] | undefined {
+  const memberships = user?.memberships ?? [];
   const selectedCenterId = usePreferencesStore(state => state.selectedCenterId);
   return memberships.find(({ centerId }) => centerId === selectedCenterId) ?? memberships[0];
 }
 
 /** Returns the selected center and the user's role in it, on a screen that only members reach. */
 export function useMembership(): Schemas['Membership'] {
-  const membership = useOptionalMembership();
+  const membership = useSelectedMembership(useCurrentUser());
   if (!membership) {
     throw new Error('useMembership requires a user with at least one membership');
   }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CurrentUserContext, useCurrentUserQuery } from '../hooks/queries/useCurrentUser';
+import { useSelectedMembership } from '../hooks/useMembership';
 import AnswerSheetScreen from '../screens/answerSheets/AnswerSheetScreen';
 import AnswerSheetPageScreen from '../screens/answerSheets/AnswerSheetPageScreen';
 import AnswerSheetsScreen from '../screens/answerSheets/AnswerSheetsScreen';
@@ -82,6 +83,11 @@ const memberScreens = (
     <Stack.Screen name="Closeout" component={CloseoutScreen} />
     <Stack.Screen name="CloseoutReport" component={CloseoutReportScreen} />
     <Stack.Screen name="Results" component={ResultsScreen} />
+  </>
+);
+
+const managerScreens = (
+  <>
     <Stack.Screen name="EditCenter" component={EditCenterScreen} />
     <Stack.Screen name="VenueForm" component={VenueFormScreen} />
     <Stack.Screen name="RoomForm" component={RoomFormScreen} />
@@ -96,17 +102,34 @@ const memberScreens = (
   </>
 );
 
-function getSignedInScreens(user: Schemas['CurrentUser'] | undefined): ReactElement {
+function getCenterScreens({ centerId, role }: Schemas['Membership']): ReactElement {
+  return (
+    <>
+      {memberScreens}
+      {/* A revocation selects another center. The key closes forms before they can submit to it. */}
+      <Stack.Group navigationKey={`${centerId} ${role}`}>{managerScreens}</Stack.Group>
+    </>
+  );
+}
+
+function getSignedInScreens(
+  user: Schemas['CurrentUser'] | undefined,
+  membership: Schemas['Membership'] | undefined,
+): ReactElement {
   if (!user) {
     return <Stack.Screen name="LoadUser" component={LoadUserScreen} />;
   }
   if (user.displayName === '') {
     return <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />;
   }
-  const isMember = user.memberships.length > 0;
+  const isMember = membership !== undefined;
   return (
     <>
-      {isMember ? memberScreens : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {isMember ? (
+        getCenterScreens(membership)
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
       {/* The key closes these screens when the first membership starts or the last one ends. */}
       <Stack.Group navigationKey={String(isMember)}>{accountScreens}</Stack.Group>
     </>
@@ -116,12 +139,13 @@ function getSignedInScreens(user: Schemas['CurrentUser'] | undefined): ReactElem
 export default function RootNavigator(): ReactElement {
   const isSignedIn = useSessionStore(state => state.session !== null);
   const user = useCurrentUserQuery().data;
+  const membership = useSelectedMembership(user);
   useInvitationLinks(isSignedIn && Boolean(user?.displayName));
 
   return (
     <CurrentUserContext value={user ?? null}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isSignedIn ? getSignedInScreens(user) : signedOutScreens}
+        {isSignedIn ? getSignedInScreens(user, membership) : signedOutScreens}
       </Stack.Navigator>
     </CurrentUserContext>
   );

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useDeleteCenter, useUpdateCenter } from '../../hooks/queries/useCenters';
-import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
+import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
 import { selectCenter } from '../../store/preferencesStore';
 import CenterFields from './CenterFields';
 import EditFormLayout from './EditFormLayout';
 import { useCenterForm } from './useCenterForm';
 import { useDeletion } from './useDeletion';
-import { useFormCenter } from './useFormCenter';
 
 export default function EditCenterScreen({ navigation }: ScreenProps<'EditCenter'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const center = useFormCenter();
-  const hasOtherCenters = useCurrentUser().memberships.length > 1;
+  const { center } = useMembership();
   const update = useUpdateCenter(center.id);
   const deleteCenter = useDeleteCenter().mutateAsync;
 
@@ -27,13 +25,8 @@ export default function EditCenterScreen({ navigation }: ScreenProps<'EditCenter
     showMessage(t('centers.saved'));
     navigation.goBack();
   });
-  const deletion = useDeletion('center', center.name, async () => {
-    await deleteCenter(center.id);
-    // After the last membership, `RootNavigator` replaces the stack itself.
-    if (hasOtherCenters) {
-      navigation.goBack();
-    }
-  });
+  // `RootNavigator` closes this screen when the membership ends.
+  const deletion = useDeletion('center', center.name, () => deleteCenter(center.id));
 
   return (
     <EditFormLayout title={t('centers.form.editTitle')} form={form} deletion={deletion}>

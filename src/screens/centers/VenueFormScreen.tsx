@@ -14,7 +14,6 @@ import i18next from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { createNameSchema } from '../../utils/validation';
-import { useFormCenter } from './useFormCenter';
 
 const venueSchema = z.object({
   name: createNameSchema(i18next.t('centers.venue.nameRequired')),
@@ -31,7 +30,7 @@ function VenueForm({ title, venueId, venues }: VenueFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'VenueForm'>['navigation']>();
   const { showMessage } = useSnackbar();
-  const center = useFormCenter();
+  const { center } = useMembership();
   const saveVenue = useSaveVenue(center.id, venueId).mutateAsync;
   const addressRef = useRef<TextInput>(null);
   const venue = venues.find(({ id }) => id === venueId);

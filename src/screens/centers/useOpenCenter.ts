@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useOptionalMembership } from '../../hooks/useMembership';
+import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
 import { selectCenter } from '../../store/preferencesStore';
 
 /** Returns a function that selects a center and shows its Exams tab. */
 export function useOpenCenter(): (centerId: string) => void {
   const navigation = useNavigation();
-  const isMember = useOptionalMembership() !== undefined;
+  const isMember = useCurrentUser().memberships.length > 0;
 
   return centerId => {
     selectCenter(centerId);

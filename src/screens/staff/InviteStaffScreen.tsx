@@ -7,9 +7,9 @@ import FormLayout from '../../components/FormLayout';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useInviteStaff } from '../../hooks/queries/useInvitations';
 import { useForm } from '../../hooks/useForm';
+import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
 import { emailSchema } from '../../utils/validation';
-import { useFormCenter } from '../centers/useFormCenter';
 import RoleField from './RoleField';
 import { STAFF_ROLES } from './staffRoles';
 
@@ -21,7 +21,7 @@ export default function InviteStaffScreen({
 }: ScreenProps<'InviteStaff'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const center = useFormCenter();
+  const { center } = useMembership();
   const inviteStaff = useInviteStaff(center.id).mutateAsync;
 
   const form = useForm({
