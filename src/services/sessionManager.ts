@@ -52,11 +52,19 @@ export function createSessionManager({
     stopCallbacks.push(
       await startPageUploads({ storage, createUploadFormData, userId: session.userId }),
     );
+    // A 401 can end the session before the callbacks above are registered.
+    if (useSessionStore.getState().session === null) {
+      stopBackgroundWork();
+    }
+  }
+
+  function stopBackgroundWork(): void {
+    stopCallbacks.forEach(stopCallback => stopCallback());
+    stopCallbacks = [];
   }
 
   function stopSession(hasExpired: boolean): void {
-    stopCallbacks.forEach(stopCallback => stopCallback());
-    stopCallbacks = [];
+    stopBackgroundWork();
     useSessionStore.setState({ session: null, hasExpired });
     queryClient.clear();
   }
