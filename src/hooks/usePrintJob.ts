@@ -36,6 +36,7 @@ export function usePrintJob(jobName: string, source: PrintSource): PrintJob {
     }
     const html = await sendRequest('GET /exams/{id}/documents/{kind}', {
       path: { id: source.examId, kind: source.kind },
+      onDownloadProgress: event => setProgress(event.progress ?? 0),
     });
     setProgress(1);
     return printer.printHtml({ html, jobName });
