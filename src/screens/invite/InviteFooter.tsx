@@ -1,5 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useActionState } from '../../hooks/useActionState';
@@ -11,6 +13,9 @@ import { countFreeSeats } from '../../utils/examStatus';
 import AssignVouchersSwitch from '../vouchers/AssignVouchersSwitch';
 import type { InvitationForms } from './useInvitationForms';
 import type { ListForm } from './useListForm';
+
+/** With less height above the keyboard, the voucher switch would cover the text field. */
+const MIN_HEIGHT_WITH_SWITCH = 420;
 
 interface SubmitState extends ComponentProps<typeof Button> {
   error?: string;
@@ -73,15 +78,21 @@ export default function InviteFooter({ exam, forms }: InviteFooterProps): ReactE
       ? getListSubmitState(exam, listForm)
       : getSubmitState(personForm, i18next.t('invite.person.send'));
   const message = inviteState.reason ?? error;
+  const { height, fontScale } = useWindowDimensions();
+  const keyboard = useKeyboardState();
+  const isSwitchHidden =
+    keyboard.isVisible && height - keyboard.height < MIN_HEIGHT_WITH_SWITCH * fontScale;
 
   return (
     <>
-      <AssignVouchersSwitch
-        exam={exam}
-        candidateCount={mode === 'list' ? listForm.groups.ready.length : 1}
-        value={forms.shouldAssignVouchers}
-        onChange={forms.setShouldAssignVouchers}
-      />
+      {!isSwitchHidden && (
+        <AssignVouchersSwitch
+          exam={exam}
+          candidateCount={mode === 'list' ? listForm.groups.ready.length : 1}
+          value={forms.shouldAssignVouchers}
+          onChange={forms.setShouldAssignVouchers}
+        />
+      )}
       {message ? <Notice tone="danger" message={message} /> : null}
       <Button {...buttonProps} isDisabled={isDisabled || inviteState.isDisabled} />
     </>
