@@ -73,14 +73,13 @@ test('zooms a page on a double tap', async ({ page }) => {
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * width);
 });
 
-test('uploads a photo taken offline on Retry', async ({ page, context }) => {
+test('uploads a photo taken offline when the connection returns', async ({ page, context }) => {
   const candidate = await openSheetWithPages(page, 1);
   await context.setOffline(true);
   await choosePhotos(getButton(page, 'Take photo'), 1);
   await expect(getVisibleText(page, "You're offline")).toBeVisible();
 
   await context.setOffline(false);
-  await pressButton(page, 'Retry page 2');
 
   await expect.poll(() => listPageIds(candidate)).toHaveLength(2);
 });

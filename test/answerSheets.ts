@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { EXAM_IDS, getCandidateId } from '../dev/fakeApi/coreData';
 import { createAnswerSheet } from '../dev/fakeApi/handlers/answerSheetHandlers';
 import { listRoster } from '../dev/fakeApi/handlers/examHandlers';
 import { createTestApp } from './testApp';
 import { pressButton } from './userActions';
+
+// Reanimated warns because react-native-sortables passes it dependency arrays, and because Jest's
+// ScrollView has no native tag.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 export const UPLOAD_ENDPOINT = 'POST /answer-sheets/{id}/pages';
 
@@ -37,4 +42,13 @@ export async function openSheet(app) {
 export function choosePhotos(app, photos = [createPhoto()]) {
   app.device.services.imagePicker.pickPhotos.mockResolvedValue(photos);
   return pressButton('Choose from photos');
+}
+
+/** Adds a photo whose first upload fails with a 503. */
+export async function failPageUpload(app) {
+  const errorResponse = { status: 503, code: 'unavailable', message: 'Storage is unavailable.' };
+  app.api.setBehavior(UPLOAD_ENDPOINT, { errorResponse });
+  await choosePhotos(app);
+  await screen.findByText(errorResponse.message);
+  app.api.setBehavior(UPLOAD_ENDPOINT, null);
 }

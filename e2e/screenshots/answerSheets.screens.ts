@@ -60,10 +60,9 @@ test('answer sheet uploads', async ({ page, context }) => {
   await pressButton(page, 'Back');
   await captureScreen(page, 'answer-sheets-offline');
 
-  await context.setOffline(false);
   // A route that is never answered keeps the upload in progress.
   await page.route('**/pages', () => undefined);
-  await pressButton(page, 'Tap to retry');
+  await context.setOffline(false);
   await pressButton(page, LONG_NAME);
   await captureScreen(page, 'answer-sheet-uploading');
 });

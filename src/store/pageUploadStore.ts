@@ -35,14 +35,20 @@ function updateUploads(update: (uploads: PageUpload[]) => PageUpload[]): void {
   usePageUploadStore.setState(state => ({ uploads: update(state.uploads) }));
 }
 
+function clearRetryableFailure(upload: PageUpload): PageUpload {
+  return upload.failure?.canRetry ? { ...upload, failure: null } : upload;
+}
+
 export function retryPageUploads(candidateId: string): void {
   updateUploads(uploads =>
     uploads.map(upload =>
-      upload.candidateId === candidateId && upload.failure?.canRetry
-        ? { ...upload, failure: null }
-        : upload,
+      upload.candidateId === candidateId ? clearRetryableFailure(upload) : upload,
     ),
   );
+}
+
+export function retryAllPageUploads(): void {
+  updateUploads(uploads => uploads.map(clearRetryableFailure));
 }
 
 /** Also retries the candidate's failed uploads, which the new ones would otherwise wait for. */

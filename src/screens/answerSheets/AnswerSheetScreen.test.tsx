@@ -16,6 +16,17 @@ it('adds a page from the camera', async () => {
   expect(await screen.findByRole('button', { name: 'Page 1' })).toBeOnTheScreen();
 });
 
+it('opens the camera once on a double tap', async () => {
+  const app = await openSheet(createSheetTestApp());
+  const { capturePhoto } = app.device.services.imagePicker;
+  capturePhoto.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Take photo');
+  await pressButton('Take photo');
+
+  expect(capturePhoto).toHaveBeenCalledTimes(1);
+});
+
 it('reports a camera failure', async () => {
   const app = await openSheet(createSheetTestApp());
   app.device.services.imagePicker.capturePhoto.mockRejectedValue(new Error('camera_unavailable'));

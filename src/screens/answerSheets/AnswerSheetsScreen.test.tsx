@@ -1,6 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choosePhotos, createSheetTestApp, SHEET_PARAMS } from '../../../test/answerSheets';
+import {
+  choosePhotos,
+  createSheetTestApp,
+  failPageUpload,
+  SHEET_PARAMS,
+} from '../../../test/answerSheets';
 import { createTestApp } from '../../../test/testApp';
 import { pressButton, pressControl } from '../../../test/userActions';
 
@@ -34,10 +39,8 @@ it('leads to attendance when nobody is present', async () => {
 it('retries the uploads of a sheet that is no longer open', async () => {
   const app = await openList(createSheetTestApp());
   await pressButton(/Amara Okafor/);
-  await app.setConnected(false);
-  await choosePhotos(app);
+  await failPageUpload(app);
   await pressButton('Back');
-  await app.setConnected(true);
 
   await pressButton("1 page hasn't been uploaded. Tap to retry.");
 

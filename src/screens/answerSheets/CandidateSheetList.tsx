@@ -12,7 +12,7 @@ import SearchField from '../../components/SearchField';
 import SectionHeader from '../../components/SectionHeader';
 import type { ExamSheets } from '../../hooks/queries/useAnswerSheets';
 import { useActionState } from '../../hooks/useActionState';
-import { retryPageUploads } from '../../store/pageUploadStore';
+import { retryAllPageUploads } from '../../store/pageUploadStore';
 import { matchesNameOrSeat } from '../../utils/candidateSearch';
 import CameraDeniedCard from './CameraDeniedCard';
 import CandidateSheetRow from './CandidateSheetRow';
@@ -54,7 +54,7 @@ function ProgressNotice({ entries }: Pick<ExamSheets, 'entries'>): ReactElement 
         message={t('answerSheets.upload.retryAll', {
           count: blockedEntries.flatMap(entry => entry.uploads).length,
         })}
-        onPress={() => blockedEntries.forEach(entry => retryPageUploads(entry.candidate.id))}
+        onPress={retryAllPageUploads}
       />
     );
   }

@@ -3,6 +3,7 @@ import {
   choosePhotos,
   createPhoto,
   createSheetTestApp,
+  failPageUpload,
   openSheet,
   SHEET_PARAMS,
   UPLOAD_ENDPOINT,
@@ -17,7 +18,6 @@ async function choosePhotosOffline(photos?) {
   const app = await openSheet(createSheetTestApp());
   await app.setConnected(false);
   await choosePhotos(app, photos);
-  await app.setConnected(true);
   return app;
 }
 
@@ -34,10 +34,19 @@ it('blocks submission while a page is not uploaded', async () => {
   expect(screen.getByRole('button', { name: 'Submit for marking' })).toBeDisabled();
 });
 
-it('sends the pages in order on Retry', async () => {
-  const app = await choosePhotosOffline([createPhoto('1.jpg'), createPhoto('2.jpg')]);
+it('uploads a failed page on Retry', async () => {
+  const app = await openSheet(createSheetTestApp());
+  await failPageUpload(app);
 
   await pressButton('Retry page 1');
+
+  await waitFor(() => expect(app.sheet.pages).toHaveLength(1));
+});
+
+it('sends the pages in order when the connection returns', async () => {
+  const app = await choosePhotosOffline([createPhoto('1.jpg'), createPhoto('2.jpg')]);
+
+  await app.setConnected(true);
 
   await waitFor(() => expect(listSentFileNames(app)).toEqual(['1.jpg', '2.jpg']));
 });
@@ -53,6 +62,7 @@ it('keeps a photo across a restart', async () => {
 it("hides one user's photos from the next user", async () => {
   const app = await choosePhotosOffline();
   screen.unmount();
+  app.device.setConnected(true);
   await app.device.services.tokenStorage.removeToken();
   app.api.data.currentUser.id = 'another-user';
 

@@ -2,6 +2,7 @@ import {
   findNextUpload,
   recordUploadFailure,
   removePageUpload,
+  retryAllPageUploads,
   usePageUploadStore,
   useUploadProgressStore,
   type PageUpload,
@@ -11,6 +12,7 @@ import { persistStore } from '../../store/persistStore';
 import { getErrorMessage, RequestError } from '../api/RequestError';
 import { queryClient } from '../cache/queryClient';
 import type { DeviceServices, KeyValueStorage, Unsubscribe } from '../device/types';
+import { subscribeToResume } from '../subscribeToResume';
 import { answerSheetQueries, cacheAnswerSheet } from './answerSheetCache';
 import { uploadPage } from './uploadPage';
 
@@ -68,10 +70,13 @@ export async function startPageUploads({
     isUploading = false;
   }
 
-  const unsubscribe = usePageUploadStore.subscribe(processQueue);
+  const unsubscribeFromStore = usePageUploadStore.subscribe(processQueue);
+  const unsubscribeFromResume = subscribeToResume(retryAllPageUploads);
+  retryAllPageUploads();
   void processQueue();
   return () => {
-    unsubscribe();
+    unsubscribeFromStore();
+    unsubscribeFromResume();
     stopPersistence();
     controller.abort();
     usePageUploadStore.setState({ uploads: [] });

@@ -61,6 +61,18 @@ it('continues past 15 s while there is progress', async () => {
   expect(onError).not.toHaveBeenCalled();
 });
 
+it.each([
+  ['still waits 89 s', 89_000, 0],
+  ['times out 90 s', 90_000, 1],
+])('%s after the last byte', async (_, elapsedMs, expectedCount) => {
+  const { request, onError } = await startUpload();
+  request.onUploadProgress({ progress: 1 });
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
+});
+
 it('aborts the request when its signal aborts', async () => {
   const { controller, request } = await startUpload();
 

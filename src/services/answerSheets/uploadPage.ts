@@ -6,6 +6,8 @@ import type { Schemas } from '../api/types';
 import type { DeviceServices } from '../device/types';
 
 const MAX_PAGE_MEBIBYTES = 10;
+/** Applies after the last byte: the server decodes the pages of all phones a few at a time. */
+const PROCESSING_TIMEOUT_MS = 90_000;
 
 interface UploadOptions extends Pick<DeviceServices, 'createUploadFormData'> {
   signal: AbortSignal;
@@ -33,7 +35,8 @@ async function sendPage(
       signal: controller.signal,
       onUploadProgress({ progress = 0 }) {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+        const timeoutMs = progress < 1 ? REQUEST_TIMEOUT_MS : PROCESSING_TIMEOUT_MS;
+        stallTimer = setTimeout(abortRequest, timeoutMs);
         onProgress(progress);
       },
     });

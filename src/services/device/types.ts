@@ -134,7 +134,10 @@ export interface DeviceServices {
   printer: Printer;
   /** Makes system UI, such as date dialogs, follow the app's appearance. */
   applyAppearance(appearance: AppearancePreference): void;
-  /** Builds a multipart body that holds `fields`, then `file` under the field name `file`. */
+  /**
+   * Builds a multipart body that holds `fields`, then `file` under the field name `file`. Rejects
+   * with `RequestError` when the file no longer exists.
+   */
   createUploadFormData(file: LocalFile, fields?: Record<string, string>): Promise<FormData>;
   /** Opens the share sheet. Also resolves on cancellation. */
   shareTextFile(file: TextFile): Promise<void>;
