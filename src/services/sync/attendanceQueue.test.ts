@@ -139,6 +139,32 @@ describe('sending marks', () => {
   });
 });
 
+describe('tapping twice a second while a roster fetch takes 1 s', () => {
+  async function tapSteadily(durationMs) {
+    api.setBehavior(ROSTER_ENDPOINT, { delayMs: 1000 });
+    for (let tapIndex = 0; tapIndex < durationMs / 500; tapIndex++) {
+      await phone.markSeat(1, tapIndex % 2 === 0 ? 'present' : 'absent');
+      await jest.advanceTimersByTimeAsync(500);
+    }
+  }
+
+  it('fetches the roster at most once in 3 s', async () => {
+    const initialCount = api.getRequests(ROSTER_ENDPOINT).length;
+
+    await tapSteadily(15_000);
+
+    expect(api.getRequests(ROSTER_ENDPOINT).length - initialCount).toBeLessThanOrEqual(5);
+  });
+
+  it("shows another phone's mark within 5 s", async () => {
+    api.data.candidates[1].attendance = 'absent';
+
+    await tapSteadily(5000);
+
+    expect(getDisplayedRoster()[1].attendance).toBe('absent');
+  });
+});
+
 describe('failed requests', () => {
   it.each([
     ['a timeout', { failure: 'timeout' }],

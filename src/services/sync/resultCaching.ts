@@ -6,15 +6,18 @@ import { examQueries } from '../cache/queryOptions';
 import type { QueryPersistence } from '../cache/queryPersistence';
 
 /** Keeps the time of the last fetch, because the rest of the data is still that old. */
-async function patchQueryData<Data>(
-  queryKey: QueryKey,
-  patchData: (data: Data) => Data,
-): Promise<void> {
-  // A fetch that started before the write could finish after it, with data that lacks the write.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<Data>(queryKey, data => data && patchData(data), {
-    updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
-  });
+function patchQueryData<Data>(queryKey: QueryKey, patchData: (data: Data) => Data): void {
+  function applyPatch(): void {
+    queryClient.setQueryData<Data>(queryKey, data => data && patchData(data), {
+      updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
+    });
+  }
+
+  applyPatch();
+  // A running fetch can return data that lacks the write, so its result is patched too. If each
+  // write cancelled it instead, no fetch would finish during steady tapping on a slow connection.
+  const query = queryClient.getQueryCache().find({ queryKey, fetchStatus: 'fetching' });
+  void query?.promise?.then(applyPatch, noop);
 }
 
 export async function cacheAttendanceResults(
@@ -29,10 +32,11 @@ export async function cacheAttendanceResults(
       attendance && { attendance, attendanceOperationId },
     ]),
   );
-  await patchQueryData<Schemas['Candidate'][]>(rosterQuery.queryKey, roster =>
+  patchQueryData<Schemas['Candidate'][]>(rosterQuery.queryKey, roster =>
     roster.map(candidate => ({ ...candidate, ...changesByCandidateId.get(candidate.id) })),
   );
   // A cache write restarts the polling timer, so steady tapping would hide other phones' marks.
+  // This sends no request while the roster is fresh or a fetch is running.
   void queryClient.query(rosterQuery).catch(noop);
   if (results.some(result => result.error)) {
     void queryClient.invalidateQueries(examQueries.createDetail(examId));
@@ -45,7 +49,7 @@ export async function cacheIncidentNote(
   note: Schemas['IncidentNote'],
 ): Promise<void> {
   const notesQuery = closeoutQueries.createIncidentNotes(note.examId);
-  await patchQueryData<Schemas['IncidentNote'][]>(notesQuery.queryKey, notes => [
+  patchQueryData<Schemas['IncidentNote'][]>(notesQuery.queryKey, notes => [
     ...notes.filter(({ operationId }) => operationId !== note.operationId),
     note,
   ]);
