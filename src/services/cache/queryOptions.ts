@@ -33,4 +33,11 @@ export const examQueries = {
       queryFn: async () =>
         (await sendRequest('GET /exams/{id}/candidates', { path: { id: examId } })).items,
     }),
+
+  createMaterials: (examId: string) =>
+    queryOptions({
+      queryKey: ['materials', examId],
+      queryFn: async () =>
+        (await sendRequest('GET /exams/{id}/materials', { path: { id: examId } })).items,
+    }),
 };

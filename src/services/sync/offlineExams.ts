@@ -1,9 +1,11 @@
 // A failed fetch stays in its query's state, and the next run repeats it.
 import { noop, type InfiniteData } from '@tanstack/react-query';
 import { getServerTime } from '../../store/clockStore';
+import { getActionState } from '../../utils/actionWindows';
 import { getDisplayStatus, isAwaitingStart } from '../../utils/examStatus';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
 import { answerSheetQueries } from '../answerSheets/answerSheetCache';
+import { isAccessError } from '../api/RequestError';
 import type { ResponseBody, Schemas } from '../api/types';
 import { closeoutQueries } from '../cache/closeoutQueries';
 import { flattenPages } from '../cache/pagination';
@@ -61,23 +63,40 @@ async function prefetchExamList(listQuery: ListQuery, canContinue: () => boolean
   }
 }
 
+/**
+ * A 403 or 404 reloads the user, which starts another run. With the same list, that run would
+ * repeat the request.
+ */
+function invalidateListsOnAccessError(error: unknown): void {
+  if (isAccessError(error)) {
+    void queryClient.invalidateQueries({ queryKey: ['examList'], refetchType: 'none' });
+  }
+}
+
+async function prefetchExamDayLists(exam: Schemas['Exam'], staleTime: number): Promise<void> {
+  const { id, actionWindows } = exam;
+  const canPrint = !getActionState(exam, 'printMaterial', getServerTime()).isDisabled;
+  await Promise.allSettled([
+    actionWindows.noteIncidents &&
+      queryClient.query({ ...closeoutQueries.createIncidentNotes(id), staleTime }),
+    actionWindows.viewAnswerSheets &&
+      queryClient.query({ ...answerSheetQueries.createList(id), staleTime }),
+    canPrint && queryClient.query({ ...examQueries.createMaterials(id), staleTime }),
+  ]);
+}
+
 async function prefetchExam(summary: Schemas['ExamSummary']): Promise<void> {
   const examQuery = examQueries.createDetail(summary.id);
   const cachedExam = queryClient.getQueryData(examQuery.queryKey);
   const hasChanged = COMPARED_FIELDS.some(field => cachedExam?.[field] !== summary[field]);
   const staleTime = hasChanged ? 0 : STALE_TIME_MS;
-
-  await Promise.allSettled([
-    queryClient.query({ ...examQuery, staleTime }),
-    queryClient.query({ ...examQueries.createRoster(summary.id), staleTime }),
+  const [exam] = await Promise.all([
+    queryClient.query({ ...examQuery, staleTime }).catch(invalidateListsOnAccessError),
+    queryClient.query({ ...examQueries.createRoster(summary.id), staleTime }).catch(noop),
   ]);
-  const actionWindows = queryClient.getQueryData(examQuery.queryKey)?.actionWindows;
-  await Promise.allSettled([
-    actionWindows?.noteIncidents &&
-      queryClient.query({ ...closeoutQueries.createIncidentNotes(summary.id), staleTime }),
-    actionWindows?.viewAnswerSheets &&
-      queryClient.query({ ...answerSheetQueries.createList(summary.id), staleTime }),
-  ]);
+  if (exam) {
+    await prefetchExamDayLists(exam, staleTime);
+  }
 }
 
 /** Caches the exams of all the user's centers that are needed offline, one exam at a time. */

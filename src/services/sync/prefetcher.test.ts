@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { EXAM_IDS } from '../../../dev/fakeApi/coreData';
 import { CENTER, createExam, getTimestampAfter } from '../../../dev/fakeApi/fixtures';
 import { createErrorBehavior, createTestQueue } from '../../../test/testQueue';
@@ -101,6 +102,30 @@ it('does not repeat a failing request by itself', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(api.getRequests(ROSTER_ENDPOINT)).toHaveLength(requestCount);
+});
+
+it('requests an exam that the user can no longer see only once', async () => {
+  await phone.start();
+  addExam('reassigned-exam', 5);
+  await queryClient.infiniteQuery({
+    ...examQueries.createList(CENTER.id, 'upcoming'),
+    staleTime: 0,
+  });
+  const unsubscribe = new QueryObserver(queryClient, currentUserQuery).subscribe(jest.fn());
+  const initialCount = api.getRequests('GET /exams/{id}').length;
+
+  api.data.exams.pop();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  unsubscribe();
+
+  expect(api.getRequests('GET /exams/{id}')).toHaveLength(initialCount + 1);
+});
+
+it('caches the material list', async () => {
+  await phone.start();
+
+  const { queryKey } = examQueries.createMaterials(EXAM_IDS.started);
+  expect(queryClient.getQueryData(queryKey)).toBeDefined();
 });
 
 it('caches a missing roster when the connection returns', async () => {
