@@ -1,6 +1,7 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import IconButton from '../../components/IconButton';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -36,6 +37,8 @@ export default function AttendanceScreen({
   const { examId, filter } = route.params;
   const query = combineQueries(useExam(examId), useRoster(examId, POLLING_INTERVAL_MS));
   const [exam, roster] = query.data && !isAccessError(query.error) ? query.data : [];
+  // Above the keyboard, the footer would cover the matches of a search.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
   return (
     <ScreenLayout
@@ -50,7 +53,9 @@ export default function AttendanceScreen({
           />
         )
       }
-      footer={exam && roster && <AttendanceFooter exam={exam} roster={roster} />}
+      footer={
+        exam && roster && !isKeyboardVisible && <AttendanceFooter exam={exam} roster={roster} />
+      }
     >
       <QueryBoundary
         query={query}
