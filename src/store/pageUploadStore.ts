@@ -74,6 +74,10 @@ export function removePageUpload(uploadId: string): void {
   updateUploads(uploads => uploads.filter(upload => upload.id !== uploadId));
 }
 
+export function removeExamPageUploads(examId: string): void {
+  updateUploads(uploads => uploads.filter(upload => upload.examId !== examId));
+}
+
 /** Skips a candidate who has an upload to retry, so that the sheet's pages arrive in order. */
 export function findNextUpload(): PageUpload | undefined {
   const { uploads } = usePageUploadStore.getState();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { EXAM_IDS } from '../../../dev/fakeApi/coreData';
+import { createPhoto } from '../../../test/answerSheets';
 import { createTestApp } from '../../../test/testApp';
 import { ATTENDANCE_ENDPOINT, createErrorBehavior } from '../../../test/testQueue';
 import { pressButton, pressControl, pressTab } from '../../../test/userActions';
@@ -66,15 +67,29 @@ it('sends pending marks at once on Retry', async () => {
 
 it('does not say that everything is sent while a page is not uploaded', async () => {
   const app = createTestApp('proctor');
-  const photo = { uri: 'file:///page.jpg', name: 'page.jpg', mimeType: 'image/jpeg' };
   await app.launch('Sync');
   await screen.findByText('Everything is sent');
   await app.setConnected(false);
 
-  await act(async () => addPageUploads(EXAM_IDS.started, app.api.data.candidates[0].id, [photo]));
+  await act(async () =>
+    addPageUploads(EXAM_IDS.started, app.api.data.candidates[0].id, [createPhoto()]),
+  );
 
   expect(await screen.findByText('1 answer sheet page')).toBeOnTheScreen();
   expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen();
+});
+
+it('deletes the pages of an exam that the user can no longer see', async () => {
+  const app = createTestApp('proctor');
+  await app.launch('Sync');
+  await screen.findByText('Everything is sent');
+  app.api.setBehavior('POST /candidates/{id}/answer-sheet', createErrorBehavior(404));
+  await act(async () => addPageUploads('hidden-exam', 'hidden-candidate', [createPhoto()]));
+
+  await pressButton('Delete 1 answer sheet page');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });
 
 it('says who had marked Present, and when', async () => {
