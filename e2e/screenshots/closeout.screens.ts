@@ -65,9 +65,9 @@ test('queued and refused closeout', async ({ page, context }) => {
   await captureScreen(page, 'closeout-report-queued');
   await createTestCandidate(exam, LONG_NAME);
   await context.setOffline(false);
-  await getButton(page, 'Open the form').waitFor();
+  await getButton(page, 'Review your report').waitFor();
   await captureScreen(page, 'closeout-report-refused');
-  await pressButton(page, 'Open the form');
+  await pressButton(page, 'Review your report');
   await captureScreen(page, 'closeout-form-refused');
 });
 

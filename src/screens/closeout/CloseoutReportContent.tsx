@@ -55,6 +55,7 @@ export default function CloseoutReportContent(props: CloseoutReportContentProps)
   const { exam, reports, onOpenForm } = props;
   const { t } = useTranslation();
   const { notes, isIncomplete } = useIncidentNotes(exam.id);
+  const emptyStateName = useQueueItems(exam.id, 'closeout').some(isRefused) ? 'refused' : 'empty';
 
   return (
     <ScreenScrollView>
@@ -62,10 +63,14 @@ export default function CloseoutReportContent(props: CloseoutReportContentProps)
       {reports.length === 0 && (
         <EmptyState
           icon={ClipboardCheck}
-          title={t('closeout.report.emptyTitle')}
-          message={t('closeout.report.emptyMessage')}
+          title={t(`closeout.report.${emptyStateName}.title`)}
+          message={t(`closeout.report.${emptyStateName}.message`)}
         >
-          <Button label={t('closeout.report.openForm')} isCompact onPress={onOpenForm} />
+          <Button
+            label={t(`closeout.report.${emptyStateName}.action`)}
+            isCompact
+            onPress={onOpenForm}
+          />
         </EmptyState>
       )}
       {reports.map((report, index) => (

@@ -201,7 +201,7 @@ it('reopens a queued report that the server refused', async () => {
   await signAndSubmit();
   await app.setConnected(true);
 
-  await pressButton('Open the form');
+  await pressButton('Review your report');
 
   expect(await screen.findByDisplayValue('Started late.')).toBeOnTheScreen();
 });
