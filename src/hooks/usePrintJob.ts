@@ -11,7 +11,7 @@ const PRINT_MUTATION_KEY = ['print'];
 /** A back-office PDF, or a document that the server generates. */
 export type PrintSource = { fileUrl: string } | { examId: string; kind: Schemas['DocumentKind'] };
 
-export interface PrintJob {
+interface PrintJob {
   isRunning: boolean;
   /** True while any job runs: the system shows one print dialog at a time. */
   isPrinterBusy: boolean;

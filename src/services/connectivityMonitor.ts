@@ -6,7 +6,7 @@ import type { Connectivity } from './device/types';
 
 const PROBE_INTERVAL_MS = 3000;
 
-export interface ConnectivityMonitor {
+interface ConnectivityMonitor {
   /** Checks whether the server answers, and repeats the check until it does. */
   probeServer(): Promise<void>;
   stop(): void;

@@ -4,7 +4,7 @@ import type { Schemas } from '../services/api/types';
 
 export type MarkedAttendance = Schemas['AttendanceUpdate']['attendance'];
 export type CloseoutInput = Omit<Schemas['CloseoutInput'], 'operationId'>;
-export type Refusal = Pick<RequestError, 'code' | 'message'> &
+type Refusal = Pick<RequestError, 'code' | 'message'> &
   Partial<Pick<RequestError, 'status' | 'details'>>;
 
 /** An item carries the names that the Sync screen shows, because it can outlive the cache. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import { useConfirmation } from '../../components/ConfirmDialog/ConfirmProvider';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useSubmitAnswerSheet } from '../../hooks/queries/useAnswerSheets';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { hasFailedUpload, type CandidateSheet } from '../../services/answerSheets/candidateSheets';
+import type { Schemas } from '../../services/api/types';
 
 interface SubmitSheetButtonProps {
   entry: CandidateSheet;
@@ -17,27 +17,20 @@ export default function SubmitSheetButton({
   onSubmitted,
 }: SubmitSheetButtonProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const { showMessage, showError } = useSnackbar();
+  const { runAction } = useAsyncAction();
   const { candidate, sheet, uploads, pageCount } = entry;
   const submitMutation = useSubmitAnswerSheet(candidate.examId);
 
-  async function submitSheet(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('answerSheets.submit.title', { count: pageCount, name: candidate.name }),
-      message: t('answerSheets.submit.message'),
-      confirmLabel: t('answerSheets.submit.confirm'),
+  function submitSheet(draftSheet: Schemas['AnswerSheet']): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: t('answerSheets.submit.title', { count: pageCount, name: candidate.name }),
+        message: t('answerSheets.submit.message'),
+        confirmLabel: t('answerSheets.submit.confirm'),
+      },
+      execute: () => submitMutation.mutateAsync(draftSheet).then(onSubmitted),
+      successMessage: t('answerSheets.submit.done', { name: candidate.name }),
     });
-    if (!isConfirmed || !sheet) {
-      return;
-    }
-    try {
-      await submitMutation.mutateAsync(sheet);
-      showMessage(t('answerSheets.submit.done', { name: candidate.name }));
-      onSubmitted();
-    } catch (error) {
-      showError(error);
-    }
   }
 
   return (
@@ -51,7 +44,7 @@ export default function SubmitSheetButton({
         label={t('answerSheets.submit.action')}
         isDisabled={pageCount === 0 || uploads.length > 0}
         isLoading={submitMutation.isPending}
-        onPress={submitSheet}
+        onPress={() => sheet && submitSheet(sheet)}
       />
     </>
   );

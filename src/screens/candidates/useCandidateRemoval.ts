@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../components/ConfirmDialog/ConfirmProvider';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useRemoveCandidate } from '../../hooks/queries/useCandidates';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Schemas } from '../../services/api/types';
 
 interface CandidateRemoval {
@@ -14,26 +13,26 @@ interface CandidateRemoval {
 export function useCandidateRemoval({ id, name }: Schemas['Candidate']): CandidateRemoval {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { showMessage, showError } = useSnackbar();
+  const { isPending, runAction } = useAsyncAction();
   const removal = useRemoveCandidate(id);
 
-  function closeScreen(): void {
-    showMessage(t('candidates.remove.done', { name }));
-    navigation.goBack();
-  }
-
-  async function requestRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('candidates.remove.title', { name }),
-      message: t('candidates.remove.message'),
-      confirmLabel: t('candidates.remove.confirm'),
-      isDestructive: true,
+  function requestRemoval(): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: t('candidates.remove.title', { name }),
+        message: t('candidates.remove.message'),
+        confirmLabel: t('candidates.remove.confirm'),
+        isDestructive: true,
+      },
+      async execute() {
+        await removal.mutateAsync();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
+      },
+      successMessage: t('candidates.remove.done', { name }),
     });
-    if (isConfirmed) {
-      removal.mutate(undefined, { onSuccess: closeScreen, onError: showError });
-    }
   }
 
-  return { isPending: removal.isPending, requestRemoval };
+  return { isPending, requestRemoval };
 }

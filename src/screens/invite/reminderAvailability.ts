@@ -2,7 +2,7 @@ import i18next from '../../i18n';
 import type { Schemas } from '../../services/api/types';
 import { formatClockTime } from '../../utils/time';
 
-export interface ReminderAvailability {
+interface ReminderAvailability {
   isDisabled: boolean;
   /** How many reminders can be sent, or why none can. */
   description: string;

@@ -78,7 +78,7 @@ export interface RemoteFile {
   headers: Record<string, string>;
 }
 
-export interface PrintPdfOptions {
+interface PrintPdfOptions {
   file: RemoteFile;
   jobName: string;
   /** Receives the downloaded fraction, from 0 to 1. */

@@ -7,7 +7,7 @@ import { cacheAttendanceResults, cacheCloseout, cacheIncidentNote } from './resu
 
 const UNAUTHORIZED_STATUS = 401;
 
-export interface BatchResponse {
+interface BatchResponse {
   outcomes: BatchOutcomes;
   /** Resolves once the persisted cache holds what the server returned. */
   cacheResult?(queryPersistence: QueryPersistence): Promise<void>;

@@ -105,20 +105,20 @@ it('reports a closeout as sent once the cached exam is closed out', async () => 
 it('reports a closeout as pending while offline', async () => {
   phone.device.setConnected(false);
 
-  expect(await submitCloseout()).toEqual({ status: 'pending', reason: 'offline' });
+  expect(await submitCloseout()).toEqual({ status: 'pending' });
 });
 
 it('reports a closeout as pending behind a mark that fails', async () => {
   api.setBehavior(ATTENDANCE_ENDPOINT, createErrorBehavior(503));
   await phone.markSeat(1, 'present');
 
-  expect(await submitCloseout()).toEqual({ status: 'pending', reason: 'failing' });
+  expect(await submitCloseout()).toEqual({ status: 'pending' });
 });
 
 it('reports a closeout as pending while a conflict is unanswered', async () => {
   await createConflict();
 
-  expect(await submitCloseout()).toEqual({ status: 'pending', reason: 'conflict' });
+  expect(await submitCloseout()).toEqual({ status: 'pending' });
 });
 
 it('reports a refused closeout with its error', async () => {

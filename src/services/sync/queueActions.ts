@@ -1,5 +1,4 @@
 import { getServerTime } from '../../store/clockStore';
-import { selectIsOnline, useConnectivityStore } from '../../store/connectivityStore';
 import {
   isRefused,
   type CloseoutInput,
@@ -11,17 +10,14 @@ import {
 import { createId } from '../../utils/createId';
 import { RequestError } from '../api/RequestError';
 import type { Schemas } from '../api/types';
-import { isBlockedByConflict } from './queueRules';
 import { getActiveSync } from './startSync';
 
 const CONFLICT_STATUS = 409;
 
 export type ExamReference = Pick<Schemas['Exam'], 'id' | 'product' | 'timezone'>;
 
-export type QueueOutcome =
-  | { status: 'sent' }
-  | { status: 'refused'; error: RequestError }
-  | { status: 'pending'; reason: 'offline' | 'failing' | 'conflict' };
+type QueueOutcome =
+  { status: 'sent' } | { status: 'refused'; error: RequestError } | { status: 'pending' };
 
 export function createOperation(): Pick<QueueItem, 'operationId' | 'recordedAt'> {
   return { operationId: createId(), recordedAt: new Date(getServerTime()).toISOString() };
@@ -73,8 +69,7 @@ export async function waitForOutcome({ operationId, examId }: QueueItem): Promis
   const { queue, worker } = getActiveSync();
   await worker.flushExam(examId);
 
-  const items = queue.getItems();
-  const storedItem = items.find(item => item.operationId === operationId);
+  const storedItem = queue.getItems().find(item => item.operationId === operationId);
   if (!storedItem) {
     return { status: 'sent' };
   }
@@ -82,11 +77,7 @@ export async function waitForOutcome({ operationId, examId }: QueueItem): Promis
     const { status, ...body } = storedItem.refusal;
     return { status: 'refused', error: new RequestError(status ?? CONFLICT_STATUS, body) };
   }
-  if (isBlockedByConflict(storedItem, items)) {
-    return { status: 'pending', reason: 'conflict' };
-  }
-  const isOnline = selectIsOnline(useConnectivityStore.getState());
-  return { status: 'pending', reason: isOnline ? 'failing' : 'offline' };
+  return { status: 'pending' };
 }
 
 /** Attempts to send every pending item now. */

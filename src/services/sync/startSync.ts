@@ -1,13 +1,13 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSessionStore } from '../../store/sessionStore';
 import type { QueryPersistence } from '../cache/queryPersistence';
 import type { KeyValueStorage, Unsubscribe } from '../device/types';
+import { subscribeToResume } from '../subscribeToResume';
 import { startPrefetcher } from './prefetcher';
 import { createQueueStorage } from './queueStorage';
 import { createQueueWorker, type QueueWorker } from './queueWorker';
 import { openWriteQueue, type WriteQueue } from './writeQueue';
 
-export interface SyncOptions {
+interface SyncOptions {
   storage: KeyValueStorage;
   userId: string;
   queryPersistence: QueryPersistence;
@@ -43,13 +43,10 @@ export async function startSync({
     void worker.flushAllExams().then(prefetcher.schedulePrefetch);
   }
 
-  const subscriptions = [
-    onlineManager.subscribe(isOnline => isOnline && runSync()),
-    focusManager.subscribe(isFocused => isFocused && runSync()),
-  ];
+  const unsubscribeFromResume = subscribeToResume(runSync);
 
   function stopSync(): void {
-    subscriptions.forEach(unsubscribe => unsubscribe());
+    unsubscribeFromResume();
     prefetcher.stop();
     worker.stop();
     queue.close();
