@@ -23,14 +23,17 @@ async function listSeriousViolations(page) {
 }
 
 /** Saves the current screen in both color schemes and sizes, and checks its accessibility. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, screenshotOptions = {}) {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       const fileName = `${name}.${colorScheme}.${viewport.width}.png`;
-      await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', fileName) });
+      await page.screenshot({
+        ...screenshotOptions,
+        path: path.join(ROOT_DIRECTORY, 'screenshots', fileName),
+      });
     }
     expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { waitForMail } from './inbox';
 
-const TEST_PASSWORD = 'exam-day-2027';
+export const TEST_PASSWORD = 'exam-day-2027';
 
 /** Ignores the screens that stay mounted behind the current one. */
 export function getVisibleText(page, text) {

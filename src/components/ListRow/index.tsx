@@ -1,15 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { sizes, spacing, useAppTheme, type Tone } from '../../theme';
 import AppText from '../AppText';
-import Column from '../Column';
 import Touchable from '../Touchable';
+
+// Both widths are multiplied by the font scale.
+const MIN_SCREEN_WIDTH_WITH_LEADING = 280;
+const MIN_TEXT_WIDTH = 90;
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
   titleTone?: Tone;
+  /** A decoration, which is left out at large font scales. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. Pass null for nothing. */
   trailing?: ReactNode;
@@ -31,12 +35,13 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { palette } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const hasChevron = onPress !== undefined && trailing === undefined && !isDisabled;
 
   const content = (
     <>
-      {leading}
-      <Column flex={1}>
+      {width >= MIN_SCREEN_WIDTH_WITH_LEADING * fontScale && leading}
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText
           variant="bodyStrong"
           color={isDisabled ? 'textSecondary' : 'text'}
@@ -50,7 +55,7 @@ export default function ListRow({
           </AppText>
         ) : null}
         {children}
-      </Column>
+      </View>
       {hasChevron ? <ChevronRight size={20} color={palette.textSecondary} /> : trailing}
     </>
   );
@@ -74,8 +79,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.listRow,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 10,
   },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
