@@ -15,6 +15,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts', timeout: 300_000 },
+    { name: 'bench', testMatch: '*.bench.ts' },
   ],
   outputDir: '../test-results',
   timeout: 120_000,

@@ -35,3 +35,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* An icon does not shrink on a phone. */
+svg {
+  flex-shrink: 0;
+}

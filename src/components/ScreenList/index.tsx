@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { sizes, spacing } from '../../theme';
@@ -11,23 +11,24 @@ interface ScreenListProps<Item> extends FlatListProps<Item> {
   ref?: Ref<FlatList<Item>>;
 }
 
-/** Keeps a focused search field, and the first matches under it, above the keyboard. */
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView bottomOffset={2 * sizes.listRow} {...props} />;
-}
+// The space under a focused search field, for its first matches.
+const KEYBOARD_CLEARANCE = 2 * sizes.listRow;
 
 /** A virtualized list with the screen margin and pull to refresh. Items are keyed by `id`. */
 export default function ScreenList<Item>({
   hasGaps = false,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
-  const { bottomInset } = useContext(ScreenInsetsContext);
+  const { bottomInset, footerHeight } = useContext(ScreenInsetsContext);
   const refreshControl = useRefreshControl();
+  const bottomOffset = Math.max(KEYBOARD_CLEARANCE, footerHeight + spacing.xxl);
 
   return (
     <FlatList
       refreshControl={refreshControl}
-      renderScrollComponent={renderScrollView}
+      renderScrollComponent={props => (
+        <KeyboardAwareScrollView bottomOffset={bottomOffset} {...props} />
+      )}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

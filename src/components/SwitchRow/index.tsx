@@ -32,6 +32,7 @@ export default function SwitchRow({ value, onChange, ...rowProps }: SwitchRowPro
           style={[
             styles.track,
             { backgroundColor: value ? palette.selected : palette.inputBorder },
+            rowProps.isDisabled && styles.disabled,
           ]}
         >
           <Animated.View
@@ -50,5 +51,6 @@ export default function SwitchRow({ value, onChange, ...rowProps }: SwitchRowPro
 
 const styles = StyleSheet.create({
   track: { width: 30 + THUMB_TRAVEL, padding: 3, borderRadius: radii.full },
+  disabled: { opacity: 0.4 },
   thumb: { width: 24, height: 24, borderRadius: radii.full },
 });
