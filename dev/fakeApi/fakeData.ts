@@ -4,7 +4,6 @@ import { createAccountData, type AccountData } from './handlers/accountHandlers'
 import { createAnswerSheetData, type AnswerSheetData } from './handlers/answerSheetHandlers';
 import { createAttendanceData, type AttendanceData } from './handlers/attendanceHandlers';
 import { createBookingData, type BookingData } from './handlers/bookingHandlers';
-import { createCandidateData, type CandidateData } from './handlers/candidateHandlers';
 import { createCenterData, type CenterData } from './handlers/centerHandlers';
 import { createCloseoutData, type CloseoutData } from './handlers/closeoutHandlers';
 import { createInviteData, type InviteData } from './handlers/inviteHandlers';
@@ -20,7 +19,6 @@ export interface FakeData
     AnswerSheetData,
     AttendanceData,
     BookingData,
-    CandidateData,
     CenterData,
     CloseoutData,
     InviteData,
@@ -35,12 +33,11 @@ export function createFakeData(role: Schemas['StaffRole']): FakeData {
     ...coreData,
     ...createAccountData(coreData),
     ...createAnswerSheetData(coreData),
-    ...createAttendanceData(coreData),
+    ...createAttendanceData(),
     ...createBookingData(coreData),
-    ...createCandidateData(coreData),
     ...createCenterData(coreData),
     ...createCloseoutData(coreData),
-    ...createInviteData(coreData),
+    ...createInviteData(),
     ...createMaterialData(coreData),
     ...createResultData(coreData),
     ...createStaffData(coreData),

@@ -13,7 +13,7 @@ export interface AttendanceData {
   nextAttendanceDecisions: Map<string, Decision>;
 }
 
-export function createAttendanceData(_coreData: CoreData): AttendanceData {
+export function createAttendanceData(): AttendanceData {
   return { attendanceRecords: [], nextAttendanceDecisions: new Map() };
 }
 

@@ -1,13 +1,6 @@
-import type { CoreData } from '../coreData';
 import { findById } from '../errors';
 import type { Handlers } from '../types';
 import { listRoster } from './examHandlers';
-
-export interface CandidateData {}
-
-export function createCandidateData(_coreData: CoreData): CandidateData {
-  return {};
-}
 
 export const candidateHandlers: Handlers = {
   'PATCH /candidates/{id}': ({ path, body }, data) => {

@@ -4,13 +4,14 @@ import type { CoreData } from '../coreData';
 import { createCandidate, getTimestampAfter } from '../fixtures';
 import type { Handlers } from '../types';
 import { listRoster } from './examHandlers';
+import { storeExamAssignments } from './voucherAssignments';
 
 export interface InviteData {
   /** The preview of every list, whatever it contains. */
   listPreviewItems: Schemas['ListPreviewItem'][];
 }
 
-export function createInviteData(_coreData: CoreData): InviteData {
+export function createInviteData(): InviteData {
   return {
     listPreviewItems: [
       { line: 2, name: 'Sofia Rossi', email: 'sofia@example.com', status: 'valid' },
@@ -50,7 +51,11 @@ export const inviteHandlers: Handlers = {
       }),
     );
     data.candidates.push(...items);
-    return { items, skippedCount: 0 };
+    const candidateIds = items.map(({ id }) => id);
+    const vouchers = body.assignVouchers
+      ? storeExamAssignments(data, path.id, candidateIds)
+      : undefined;
+    return { items, skippedCount: 0, vouchers };
   },
   'POST /exams/{id}/reminders': ({ path, body }, data) => {
     const recipients = listRecipients(data, path.id, body.candidateIds);

@@ -5,18 +5,22 @@ import { useDeviceServices } from '../../services/device/DeviceServicesContext';
 import { toLocalDateTime } from '../../utils/time';
 
 const BYTE_ORDER_MARK = '\uFEFF';
+const EXPORT_ENDPOINTS = {
+  candidates: 'GET /exams/{id}/exports/candidates',
+  results: 'GET /exams/{id}/exports/results',
+} as const;
 
 /** Downloads one of an exam's CSV files and opens the share sheet with it. */
 export function useCsvExport(
   exam: Schemas['Exam'],
-  exportName: 'candidates' | 'results',
+  exportName: keyof typeof EXPORT_ENDPOINTS,
 ): UseMutationResult<void, Error, void> {
   const { shareTextFile } = useDeviceServices();
 
   return useMutation({
     meta: { skipsInvalidation: true },
     async mutationFn() {
-      const text = await sendRequest(`GET /exams/{id}/exports/${exportName}`, {
+      const text = await sendRequest(EXPORT_ENDPOINTS[exportName], {
         path: { id: exam.id },
       });
       const { date } = toLocalDateTime(exam.startAt, exam.timezone);
