@@ -2,7 +2,7 @@ import { z } from 'zod';
 import i18next from '../i18n';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 5000;
+const MAX_NOTES_LENGTH = 5000;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, i18next.t('errors.tooLong', { maxLength }));
@@ -10,6 +10,19 @@ function createTextSchema(maxLength: number): z.ZodString {
 
 export function createNameSchema(emptyMessage: string): z.ZodString {
   return createTextSchema(MAX_NAME_LENGTH).min(1, emptyMessage);
+}
+
+/** Parses the text of a number field into an integer from 1 to `max`. */
+export function createPositiveIntegerSchema(
+  max: number,
+  message: string,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .refine(value => value >= 1 && value <= max, message);
 }
 
 export const notesSchema = createTextSchema(MAX_NOTES_LENGTH);

@@ -23,7 +23,11 @@ export default function CodeInput({ ref, onChange, onFilled }: CodeInputProps): 
       focusColor={palette.text}
       onTextChange={onChange}
       onFilled={onFilled}
-      textInputProps={{ 'aria-label': t('auth.verify.code'), keyboardAppearance: colorScheme }}
+      textInputProps={{
+        'aria-label': t('auth.verify.code'),
+        keyboardAppearance: colorScheme,
+        style: styles.hiddenInput,
+      }}
       textProps={{ maxFontSizeMultiplier: 1.4 }}
       theme={{
         containerStyle: styles.digits,
@@ -37,6 +41,8 @@ export default function CodeInput({ ref, onChange, onFilled }: CodeInputProps): 
 }
 
 const styles = StyleSheet.create({
+  // The library's default on Android is opacity 0, and TalkBack skips fully transparent views.
+  hiddenInput: { opacity: 0.02, color: 'transparent' },
   digits: { gap: spacing.sm },
   digit: { flex: 1, height: sizes.control, borderWidth: 0, borderBottomWidth: 3, borderRadius: 0 },
 });

@@ -23,7 +23,7 @@ export default function ResendCodeButton({ email, onResent }: ResendCodeButtonPr
   const [sentAtMs, setSentAtMs] = useState(getServerTime);
   const remainingMs = useServerTime(nowMs => Math.max(0, sentAtMs + RESEND_DELAY_MS - nowMs));
 
-  function confirmResend(): void {
+  function handleResent(): void {
     setSentAtMs(getServerTime());
     showMessage(t('auth.verify.resent'));
     onResent();
@@ -41,7 +41,7 @@ export default function ResendCodeButton({ email, onResent }: ResendCodeButtonPr
       label={t('auth.verify.resend')}
       variant="text"
       isLoading={codeRequest.isPending}
-      onPress={() => codeRequest.mutate(email, { onSuccess: confirmResend, onError: showError })}
+      onPress={() => codeRequest.mutate(email, { onSuccess: handleResent, onError: showError })}
     />
   );
 }

@@ -6,7 +6,8 @@ import { useProducts } from '../../hooks/queries/useProducts';
 import { useStaff } from '../../hooks/queries/useStaff';
 import { useVenues } from '../../hooks/queries/useVenues';
 import { combineQueries } from '../../utils/queryState';
-import { filterByRole, type BookingOptions } from './bookingOptions';
+import { listActiveMembers } from '../../utils/staff';
+import type { BookingOptions } from './bookingOptions';
 import NoProductsYet from './NoProductsYet';
 import NoRoomsYet from './NoRoomsYet';
 
@@ -38,8 +39,11 @@ export default function BookingOptionsBoundary({
             </ScreenLayout>
           );
         }
-        const proctors = [...filterByRole(staff, 'proctor'), ...filterByRole(staff, 'manager')];
-        const trainers = filterByRole(staff, 'trainer');
+        const proctors = [
+          ...listActiveMembers(staff, 'proctor'),
+          ...listActiveMembers(staff, 'manager'),
+        ];
+        const trainers = listActiveMembers(staff, 'trainer');
         return children({ centerId, timeZone, products, venues, proctors, trainers });
       }}
     </FormBoundary>

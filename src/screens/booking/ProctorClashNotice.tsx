@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useProctorAvailability, type TimeSlot } from '../../hooks/queries/useBooking';
 import type { Schemas } from '../../services/api/types';
+import { getMemberName } from '../../utils/staff';
 import { formatTimeRange } from '../../utils/time';
-import { getMemberName } from './bookingOptions';
 
 interface ProctorClashNoticeProps {
   proctor: Schemas['StaffMember'];

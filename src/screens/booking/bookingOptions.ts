@@ -11,15 +11,3 @@ export interface BookingOptions {
   proctors: Schemas['StaffMember'][];
   trainers: Schemas['StaffMember'][];
 }
-
-export function filterByRole(
-  staff: Schemas['StaffMember'][],
-  role: Schemas['StaffRole'],
-): Schemas['StaffMember'][] {
-  return staff.filter(member => member.status === 'active' && member.role === role);
-}
-
-/** A member who has not completed their profile is named by their address. */
-export function getMemberName(member: Schemas['StaffMember']): string {
-  return member.displayName || member.email;
-}

@@ -3,6 +3,7 @@ import type { TimeSlot } from '../../hooks/queries/useBooking';
 import i18next from '../../i18n';
 import type { RequestBody } from '../../services/api/types';
 import { parseLocalDateTime, type LocalDateTime } from '../../utils/time';
+import { createPositiveIntegerSchema } from '../../utils/validation';
 
 export interface BookingValues {
   productId: string;
@@ -19,11 +20,12 @@ export interface BookingValues {
 
 export type Booking = RequestBody<'POST /centers/{id}/exams'>;
 
-const durationSchema = z
-  .string()
-  .trim()
-  .regex(/^0*[1-9]\d*$/, i18next.t('booking.errors.duration'))
-  .transform(Number);
+const MAX_DURATION_MIN = 1440;
+
+const durationSchema = createPositiveIntegerSchema(
+  MAX_DURATION_MIN,
+  i18next.t('booking.errors.duration', { max: MAX_DURATION_MIN }),
+);
 
 function createTimestampSchema(timeZone: string): z.ZodType<string> {
   return z

@@ -1,7 +1,8 @@
 import type { Schemas } from '../../services/api/types';
 import moment from '../../utils/moment';
+import { listActiveMembers } from '../../utils/staff';
 import { HOUR_MS, toLocalDateTime, type LocalDateTime } from '../../utils/time';
-import { filterByRole, type BookingOptions } from './bookingOptions';
+import type { BookingOptions } from './bookingOptions';
 import type { BookingValues } from './bookingSchema';
 
 const MIN_LEAD_TIME_MS = 48 * HOUR_MS;
@@ -65,12 +66,13 @@ export function getExamValues(exam: Schemas['Exam'], options: BookingOptions): B
   };
 }
 
-function getOnlyChoices({
+/** Preselects each field that has a single option. */
+function getDefaultSelections({
   products,
   venues,
   proctors,
 }: BookingOptions): Omit<BookingValues, 'startAt' | 'registrationDeadline' | 'hasCustomDeadline'> {
-  const proctor = findOnlyItem(filterByRole(proctors, 'proctor')) ?? findOnlyItem(proctors);
+  const proctor = findOnlyItem(listActiveMembers(proctors, 'proctor')) ?? findOnlyItem(proctors);
   return {
     ...getProductValues(findOnlyItem(products)),
     ...getVenueValues(findOnlyItem(venues)),
@@ -88,7 +90,7 @@ export function getNewBookingValues(
   const startTime = templateValues?.startAt.time ?? DEFAULT_START_TIME;
   const startAt = getFirstBookableStart(startTime, options.timeZone, nowMs);
   return {
-    ...(templateValues ?? getOnlyChoices(options)),
+    ...(templateValues ?? getDefaultSelections(options)),
     startAt,
     registrationDeadline: getDefaultDeadline(startAt, options.timeZone),
     hasCustomDeadline: false,

@@ -11,7 +11,7 @@ interface FieldLocks {
   explanation?: string;
 }
 
-/** The schedule locks first, then the deadline, then the staff. A new start takes a new deadline. */
+/** Fields lock in the order schedule, deadline, staff. `reschedule` also unlocks the deadline. */
 function getFieldLocks(exam: Schemas['Exam'], nowMs: number): FieldLocks {
   if (!getActionState(exam, 'reschedule', nowMs).isDisabled) {
     return {};

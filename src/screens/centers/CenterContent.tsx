@@ -9,6 +9,7 @@ import ListRow from '../../components/ListRow';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useMembership } from '../../hooks/useMembership';
 import type { Schemas } from '../../services/api/types';
+import { listActiveMembers } from '../../utils/staff';
 import { joinWithDots } from '../../utils/text';
 import { formatTimeZoneName } from '../../utils/time';
 import StaffList from '../staff/StaffList';
@@ -56,9 +57,7 @@ export default function CenterContent({
   const staffCount =
     matchingStaff.items.filter(member => member.status === 'active').length +
     matchingStaff.invitations.length;
-  const managerCount = staff.items.filter(
-    ({ role, status }) => role === 'manager' && status === 'active',
-  ).length;
+  const managerCount = listActiveMembers(staff.items, 'manager').length;
 
   const header = (
     <Column gap="md">

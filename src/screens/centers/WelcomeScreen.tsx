@@ -18,6 +18,7 @@ import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
 import { useSignOut } from '../../hooks/useSignOut';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import SyncAttentionNotice from '../sync/SyncAttentionNotice';
 import PendingInvitationRow from './PendingInvitationRow';
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
@@ -38,6 +39,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
             {t('centers.welcome.message')}
           </AppText>
         </Column>
+        <SyncAttentionNotice hasMargins={false} />
         {hasInvitations && (
           <>
             <SectionHeader title={t('centers.welcome.invitations')} />

@@ -15,17 +15,17 @@ export function filterVenues(venues: Schemas['Venue'][], search: string): Schema
 }
 
 export function filterStaff(staff: Schemas['StaffList'], search: string): Schemas['StaffList'] {
-  function matchesPerson(person: {
+  function matchesEntry(entry: {
     displayName?: string;
     email: string;
     role: Schemas['StaffRole'];
   }): boolean {
-    const roleName = i18next.t(`common.roles.${person.role}`);
-    return matchesSearch(joinWithDots(person.displayName, person.email, roleName), search);
+    const roleName = i18next.t(`common.roles.${entry.role}`);
+    return matchesSearch(joinWithDots(entry.displayName, entry.email, roleName), search);
   }
 
   return {
-    items: staff.items.filter(matchesPerson),
-    invitations: staff.invitations.filter(matchesPerson),
+    items: staff.items.filter(matchesEntry),
+    invitations: staff.invitations.filter(matchesEntry),
   };
 }

@@ -6,19 +6,14 @@ import { useSaveRoom } from '../../hooks/queries/useVenues';
 import { useForm, type Form } from '../../hooks/useForm';
 import i18next from '../../i18n';
 import type { Schemas } from '../../services/api/types';
-import { createNameSchema } from '../../utils/validation';
+import { createNameSchema, createPositiveIntegerSchema } from '../../utils/validation';
 
 export const MAX_ROOM_CAPACITY = 500;
 const CAPACITY_MESSAGE = i18next.t('centers.room.capacityInvalid', { max: MAX_ROOM_CAPACITY });
 
 const roomSchema = z.object({
   name: createNameSchema(i18next.t('centers.room.nameRequired')),
-  capacity: z
-    .string()
-    .trim()
-    .regex(/^\d+$/, CAPACITY_MESSAGE)
-    .transform(Number)
-    .refine(capacity => capacity >= 1 && capacity <= MAX_ROOM_CAPACITY, CAPACITY_MESSAGE),
+  capacity: createPositiveIntegerSchema(MAX_ROOM_CAPACITY, CAPACITY_MESSAGE),
 });
 
 export type RoomValues = z.input<typeof roomSchema>;

@@ -16,7 +16,8 @@ interface ActionTilesProps {
 
 export default function ActionTiles({ actions }: ActionTilesProps): ReactElement {
   const { palette } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = Math.min(MIN_TILE_WIDTH * fontScale, width - 2 * spacing.lg);
 
   return (
     <Row canWrap align="stretch">
@@ -25,7 +26,7 @@ export default function ActionTiles({ actions }: ActionTilesProps): ReactElement
           key={label}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={[styles.touchTarget, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+          style={[styles.touchTarget, { minWidth }]}
         >
           <Card style={[styles.tile, isDisabled && { backgroundColor: palette.background }]}>
             <View

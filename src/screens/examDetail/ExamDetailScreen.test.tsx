@@ -1,10 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { EXAM_IDS } from '../../../dev/fakeApi/coreData';
 import { FakeApiError } from '../../../dev/fakeApi/errors';
-import { createExam, getTimestampAfter } from '../../../dev/fakeApi/fixtures';
+import { createCandidate, createExam, getTimestampAfter } from '../../../dev/fakeApi/fixtures';
 import { createTestApp } from '../../../test/testApp';
-import { pressButton, pressTab } from '../../../test/userActions';
-import { MINUTE_MS } from '../../utils/time';
+import { enterText, pressButton, pressTab } from '../../../test/userActions';
+import { queryClient } from '../../services/cache/queryClient';
+import { DAY_MS, MINUTE_MS } from '../../utils/time';
+
+const COMPLETED_EXAM = { status: 'completed', startAt: getTimestampAfter(-DAY_MS) };
 
 async function openExam(role, overrides = {}) {
   const app = createTestApp(role);
@@ -35,6 +38,42 @@ it('disables invitations after the deadline', async () => {
   await openExam('proctor', { registrationDeadline: getTimestampAfter(-MINUTE_MS) });
 
   expect(screen.getByRole('button', { name: 'Invite candidates' })).toBeDisabled();
+});
+
+it('omits the actions that have closed from the menu of a completed exam', async () => {
+  await openExam('manager', COMPLETED_EXAM);
+
+  await pressButton('More actions');
+
+  expect(
+    screen.queryByRole('button', { name: /Cancel exam|Edit exam|Attendance/ }),
+  ).not.toBeOnTheScreen();
+});
+
+it.each(['Invite candidates', 'Send reminder'])(
+  'lists "%s" as disabled in the menu of a completed exam',
+  async name => {
+    await openExam('manager', COMPLETED_EXAM);
+
+    await pressButton('More actions');
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);
+
+it('keeps the search field when a searched roster becomes short', async () => {
+  const app = createTestApp();
+  app.api.data.candidates = Array.from({ length: 26 }, (_, index) =>
+    createCandidate(EXAM_IDS.approved, `Candidate ${index}`),
+  );
+  await app.launch('ExamDetail', { examId: EXAM_IDS.approved });
+  await enterText('Search candidates', '25');
+
+  app.api.data.candidates.pop();
+  await act(() => queryClient.invalidateQueries());
+
+  await screen.findByText('No matches');
+  expect(screen.getByLabelText('Search candidates')).toHaveDisplayValue('25');
 });
 
 it('says when attendance opens', async () => {

@@ -84,7 +84,7 @@ export default function RosterList({ exam, header }: RosterListProps): ReactElem
         <>
           {header}
           <SegmentedControl options={tabOptions} value={tab} onChange={setSelectedTab} />
-          {roster.length > MAX_CANDIDATES_WITHOUT_SEARCH && (
+          {(roster.length > MAX_CANDIDATES_WITHOUT_SEARCH || searchText !== '') && (
             <SearchField
               value={searchText}
               onChangeText={setSearchText}

@@ -1,6 +1,6 @@
 import type { MenuAction } from '../../components/ActionSheet';
 import type { Schemas } from '../../services/api/types';
-import type { DisplayStatus } from '../../utils/examStatus';
+import { isAwaitingStart, type DisplayStatus } from '../../utils/examStatus';
 import {
   useAdministrationActions,
   type AdministrationActionName,
@@ -23,25 +23,33 @@ const TILES_BY_STATUS: Record<DisplayStatus, ActionName[]> = {
   not_approved_in_time: [],
 };
 
+/** The menu of an exam that has ended or will not run omits every other disabled action. */
+const ALWAYS_LISTED_ACTIONS: ActionName[] = ['invite', 'remind', 'exportRoster'];
+
 interface ExamActions {
   /** The actions of the current phase. */
   tiles: MenuAction[];
-  /** Every other action of the viewer's role, enabled ones first. */
+  /** The other actions of the viewer's role, enabled ones first. */
   menuItems: MenuAction[];
 }
 
 export function useExamActions(exam: Schemas['Exam'], status: DisplayStatus): ExamActions {
   const actions = { ...useExamDayActions(exam), ...useAdministrationActions(exam) };
-  const tiles = TILES_BY_STATUS[status].flatMap(name => actions[name] ?? []);
+  const selectActions = (names: ActionName[]): MenuAction[] =>
+    names.flatMap(name => actions[name] ?? []);
+  const tiles = selectActions(TILES_BY_STATUS[status]);
   const otherActions = Object.values(actions).flatMap(action =>
     action && !tiles.includes(action) ? action : [],
   );
+
+  const isExamOpen = isAwaitingStart(status) || status === 'started';
+  const listedWhenDisabled = isExamOpen ? otherActions : selectActions(ALWAYS_LISTED_ACTIONS);
 
   return {
     tiles,
     menuItems: [
       ...otherActions.filter(action => !action.isDisabled),
-      ...otherActions.filter(action => action.isDisabled),
+      ...listedWhenDisabled.filter(action => action.isDisabled),
     ],
   };
 }

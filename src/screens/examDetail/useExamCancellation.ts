@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../components/ConfirmDialog/ConfirmProvider';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useCancelExam } from '../../hooks/queries/useExams';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Schemas } from '../../services/api/types';
 import { formatFullDate } from '../../utils/time';
 
@@ -16,32 +15,28 @@ export function useExamCancellation(
   onCancelled?: () => void,
 ): ExamCancellation {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const { showMessage, showError } = useSnackbar();
-  const cancellation = useCancelExam(exam.id);
+  const { isPending, runAction } = useAsyncAction();
+  const cancelExam = useCancelExam(exam.id).mutateAsync;
 
-  async function requestCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('examDetail.cancellation.title', { title: exam.product.title }),
-      message: t('examDetail.cancellation.message', {
-        room: exam.room.name,
-        date: formatFullDate(exam.startAt, exam.timezone),
-      }),
-      confirmLabel: t('examDetail.cancellation.action'),
-      cancelLabel: t('examDetail.cancellation.keep'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    cancellation.mutate(undefined, {
-      onSuccess() {
-        showMessage(t('examDetail.cancellation.done'));
+  function requestCancellation(): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: t('examDetail.cancellation.title', { title: exam.product.title }),
+        message: t('examDetail.cancellation.message', {
+          room: exam.room.name,
+          date: formatFullDate(exam.startAt, exam.timezone),
+        }),
+        confirmLabel: t('examDetail.cancellation.action'),
+        cancelLabel: t('examDetail.cancellation.keep'),
+        isDestructive: true,
+      },
+      async execute() {
+        await cancelExam();
         onCancelled?.();
       },
-      onError: showError,
+      successMessage: t('examDetail.cancellation.done'),
     });
   }
 
-  return { isPending: cancellation.isPending, requestCancellation };
+  return { isPending, requestCancellation };
 }

@@ -11,6 +11,7 @@ import { useExamAction } from '../../hooks/useExamAction';
 import type { Schemas } from '../../services/api/types';
 import { countAttendance } from '../../utils/attendance';
 import { useCloseoutAction } from '../closeout/useCloseoutAction';
+import { findResultRestriction } from '../results/resultRestriction';
 
 export type ExamDayActionName =
   'print' | 'attendance' | 'answerSheets' | 'incidentNotes' | 'closeout' | 'results';
@@ -36,8 +37,7 @@ export function useExamDayActions(
     onPress: () => navigate('Results', params),
   });
   // The Results screen explains who hides the scores and who can change that.
-  const areResultsHidden =
-    exam.actionWindows.viewResults?.disabledReason?.startsWith('results_hidden');
+  const areResultsHidden = findResultRestriction(exam) !== undefined;
 
   return {
     print: useExamAction(exam, 'printMaterial', {

@@ -54,7 +54,7 @@ function ExamCard({ exam, timeZone }: ExamCardProps): ReactElement {
           </Column>
           <Column flex={1} gap="xs">
             <AppText variant="bodyStrong">{exam.productTitle}</AppText>
-            <Row canWrap style={styles.facts}>
+            <Row canWrap style={styles.details}>
               <IconLabel icon={Clock} label={formatClockTime(exam.startAt, timeZone)} />
               <IconLabel icon={MapPin} label={exam.roomName} />
               <IconLabel
@@ -84,7 +84,7 @@ function ExamCard({ exam, timeZone }: ExamCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   date: { minWidth: 48, padding: spacing.sm, borderRadius: radii.control },
-  facts: { columnGap: spacing.md, rowGap: 2 },
+  details: { columnGap: spacing.md, rowGap: 2 },
   badges: { flexShrink: 1 },
 });
 

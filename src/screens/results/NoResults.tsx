@@ -5,27 +5,15 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import type { Schemas } from '../../services/api/types';
+import { findResultRestriction } from './resultRestriction';
 
 interface NoResultsProps {
   exam: Schemas['Exam'];
 }
 
-function getCause(
-  exam: Schemas['Exam'],
-): 'hiddenByCenter' | 'hiddenByAwardingBody' | 'notPublished' {
-  switch (exam.actionWindows.viewResults?.disabledReason) {
-    case 'results_hidden_by_center':
-      return 'hiddenByCenter';
-    case 'results_hidden_by_awarding_body':
-      return 'hiddenByAwardingBody';
-    default:
-      return 'notPublished';
-  }
-}
-
 export default function NoResults({ exam }: NoResultsProps): ReactElement {
   const { t } = useTranslation();
-  const cause = getCause(exam);
+  const cause = findResultRestriction(exam) ?? 'notPublished';
 
   return (
     <ScreenScrollView>

@@ -4,30 +4,27 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import { useConfirmation } from '../../components/ConfirmDialog/ConfirmProvider';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useDeleteUser } from '../../hooks/queries/useAccount';
 import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export default function AccountDeletionCard(): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
-  const requestConfirmation = useConfirmation();
-  const { showMessage, showError } = useSnackbar();
-  const userDeletion = useDeleteUser();
+  const { isPending, runAction } = useAsyncAction();
+  const deleteUser = useDeleteUser().mutateAsync;
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.deletion.confirmTitle'),
-      message: t('settings.deletion.confirmMessage', { email }),
-      confirmLabel: t('settings.deletion.action'),
-      isDestructive: true,
+  function requestDeletion(): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: t('settings.deletion.confirmTitle'),
+        message: t('settings.deletion.confirmMessage', { email }),
+        confirmLabel: t('settings.deletion.action'),
+        isDestructive: true,
+      },
+      execute: deleteUser,
+      successMessage: t('settings.deletion.success'),
     });
-    if (isConfirmed) {
-      await userDeletion
-        .mutateAsync()
-        .then(() => showMessage(t('settings.deletion.success')), showError);
-    }
   }
 
   return (
@@ -39,7 +36,7 @@ export default function AccountDeletionCard(): ReactElement {
         label={t('settings.deletion.action')}
         variant="danger"
         icon={Trash}
-        isLoading={userDeletion.isPending}
+        isLoading={isPending}
         onPress={requestDeletion}
       />
     </Card>

@@ -11,10 +11,11 @@ import { SHEET_CLOSE_DELAY_MS } from '../../components/BottomSheet';
 import OptionSheet from '../../components/OptionSheet';
 import { useCurrentUser } from '../../hooks/queries/useCurrentUser';
 import type { Schemas } from '../../services/api/types';
+import { getMemberName } from '../../utils/staff';
 import { joinWithDots } from '../../utils/text';
 import MenuRow from './MenuRow';
 import { STAFF_ROLES } from './staffRoles';
-import { getMemberName, useMemberActions } from './useMemberActions';
+import { useMemberActions } from './useMemberActions';
 
 interface MemberRowProps {
   member: Schemas['StaffMember'];

@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Column from '../../components/Column';
@@ -7,8 +5,8 @@ import FormField, { type FieldProps } from '../../components/FormField';
 import IconTile from '../../components/IconTile';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
+import RadioIndicator from '../../components/RadioIndicator';
 import type { Schemas } from '../../services/api/types';
-import { useAppTheme } from '../../theme';
 import { ROLE_ICONS, STAFF_ROLES } from './staffRoles';
 
 interface RoleFieldProps extends FieldProps {
@@ -22,7 +20,6 @@ export default function RoleField({
   ...fieldProps
 }: RoleFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { palette } = useAppTheme();
 
   return (
     <FormField {...fieldProps}>
@@ -38,13 +35,7 @@ export default function RoleField({
               leading={
                 <IconTile icon={ROLE_ICONS[role]} tone={role === value ? 'warning' : 'neutral'} />
               }
-              trailing={
-                role === value ? (
-                  <CircleCheck size={22} color={palette.text} />
-                ) : (
-                  <Circle size={22} color={palette.inputBorder} />
-                )
-              }
+              trailing={<RadioIndicator isChecked={role === value} />}
               onPress={() => onChange(role)}
             />
           ))}

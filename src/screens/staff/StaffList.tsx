@@ -15,11 +15,11 @@ import { spacing } from '../../theme';
 import InvitationRow from './InvitationRow';
 import MemberRow from './MemberRow';
 
-type Person = Schemas['StaffMember'] | Schemas['Invitation'];
+type StaffEntry = Schemas['StaffMember'] | Schemas['Invitation'];
 
 interface StaffListItem {
   id: string;
-  person: Person;
+  entry: StaffEntry;
   sectionTitle: string | undefined;
   indexInSection: number;
   sectionLength: number;
@@ -33,13 +33,13 @@ interface StaffListProps {
   header: ReactElement;
 }
 
-function createSectionItems(people: Person[], title?: string): StaffListItem[] {
-  return people.map((person, index) => ({
-    id: person.id,
-    person,
+function createSectionItems(entries: StaffEntry[], title?: string): StaffListItem[] {
+  return entries.map((entry, index) => ({
+    id: entry.id,
+    entry,
     sectionTitle: index === 0 ? title : undefined,
     indexInSection: index,
-    sectionLength: people.length,
+    sectionLength: entries.length,
   }));
 }
 
@@ -87,7 +87,7 @@ export default function StaffList({
       ListEmptyComponent={<NoMatches />}
       ListFooterComponent={items.length === 1 && !isFiltered ? <NoColleaguesYet /> : null}
       ListFooterComponentStyle={styles.footer}
-      renderItem={({ item: { person, sectionTitle, indexInSection, sectionLength } }) => (
+      renderItem={({ item: { entry, sectionTitle, indexInSection, sectionLength } }) => (
         <>
           {sectionTitle ? (
             <Column style={styles.sectionHeader}>
@@ -95,10 +95,10 @@ export default function StaffList({
             </Column>
           ) : null}
           <ListCardItem index={indexInSection} itemCount={sectionLength}>
-            {'userId' in person ? (
-              <MemberRow member={person} managerCount={managerCount} />
+            {'userId' in entry ? (
+              <MemberRow member={entry} managerCount={managerCount} />
             ) : (
-              <InvitationRow invitation={person} />
+              <InvitationRow invitation={entry} />
             )}
           </ListCardItem>
         </>

@@ -4,6 +4,7 @@ import { useChangeRole, useRevokeMembership } from '../../hooks/queries/useStaff
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMembership } from '../../hooks/useMembership';
 import type { Schemas } from '../../services/api/types';
+import { getMemberName } from '../../utils/staff';
 
 interface MemberActions {
   isPending: boolean;
@@ -14,11 +15,6 @@ interface MemberActions {
 
 function joinParagraphs(...paragraphs: (string | false)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');
-}
-
-/** Returns the address while the member's profile is incomplete. */
-export function getMemberName(member: Schemas['StaffMember']): string {
-  return member.displayName || member.email;
 }
 
 export function useMemberActions(member: Schemas['StaffMember'], isSelf: boolean): MemberActions {

@@ -70,7 +70,7 @@ export default function CandidateVoucherCard({
     <Card style={styles.card}>
       <Row gap="md" justify="flex-end" canWrap>
         <IconTile icon={Ticket} tone={voucherCode ? 'info' : 'neutral'} />
-        <Column style={styles.facts}>
+        <Column style={styles.details}>
           <AppText variant="bodyStrong" selectable>
             {voucherCode ?? t('vouchers.candidate.none')}
           </AppText>
@@ -88,5 +88,5 @@ export default function CandidateVoucherCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  facts: { flexBasis: 100, flexGrow: 1 },
+  details: { flexBasis: 100, flexGrow: 1 },
 });

@@ -1,16 +1,15 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import ListCardItem from '../../components/ListCardItem';
 import ListRow from '../../components/ListRow';
+import RadioIndicator from '../../components/RadioIndicator';
 import SectionHeader from '../../components/SectionHeader';
 import { useMembership } from '../../hooks/useMembership';
 import { useTimeZoneLabel } from '../../hooks/useTimeZoneLabel';
 import type { Schemas } from '../../services/api/types';
 import { getServerTime } from '../../store/clockStore';
-import { spacing, useAppTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { joinWithDots } from '../../utils/text';
 import { formatExamDateTime } from '../../utils/time';
 
@@ -28,7 +27,6 @@ export default function EligibleCandidateRow({
   isSelected,
   onPress,
 }: EligibleCandidateRowProps): ReactElement {
-  const { palette } = useAppTheme();
   const { timezone } = useMembership().center;
   const timeZoneLabel = useTimeZoneLabel(timezone);
   const index = examCandidates.indexOf(candidate);
@@ -51,13 +49,7 @@ export default function EligibleCandidateRow({
           title={candidate.name}
           subtitle={candidate.email}
           leading={<Avatar name={candidate.name} />}
-          trailing={
-            isSelected ? (
-              <CircleCheck size={26} color={palette.onSelected} fill={palette.selected} />
-            ) : (
-              <Circle size={26} strokeWidth={1.5} color={palette.inputBorder} />
-            )
-          }
+          trailing={<RadioIndicator isChecked={isSelected} />}
           onPress={onPress}
         />
       </ListCardItem>

@@ -54,3 +54,12 @@ it('creates one order when a lost response is retried', async () => {
   await screen.findByText('Order for 12 vouchers sent');
   expect(app.api.data.voucherOrders.filter(order => order.quantity === 12)).toHaveLength(1);
 });
+
+it('explains that the awarding body has no products', async () => {
+  const app = createTestApp();
+  app.api.data.products = [];
+
+  await app.launch('OrderVouchers', {});
+
+  expect(await screen.findByText(/hasn't published any exams/)).toBeOnTheScreen();
+});

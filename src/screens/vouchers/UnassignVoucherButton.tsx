@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import { useConfirmation } from '../../components/ConfirmDialog/ConfirmProvider';
-import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useUnassignVoucher } from '../../hooks/queries/useVoucherAssignment';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 interface UnassignVoucherButtonProps {
   voucherId: string;
@@ -19,21 +18,20 @@ export default function UnassignVoucherButton({
   isDisabled,
 }: UnassignVoucherButtonProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const { showMessage, showError } = useSnackbar();
-  const unassignment = useUnassignVoucher(voucherId);
+  const { isPending, runAction } = useAsyncAction();
+  const unassignVoucher = useUnassignVoucher(voucherId).mutateAsync;
 
-  async function requestUnassignment(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('vouchers.unassign.title', { name: candidateName }),
-      message: t('vouchers.unassign.message', { code }),
-      confirmLabel: t('vouchers.unassign.action'),
-      isDestructive: true,
+  function requestUnassignment(): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: t('vouchers.unassign.title', { name: candidateName }),
+        message: t('vouchers.unassign.message', { code }),
+        confirmLabel: t('vouchers.unassign.action'),
+        isDestructive: true,
+      },
+      execute: unassignVoucher,
+      successMessage: t('vouchers.unassign.done'),
     });
-    if (isConfirmed) {
-      await unassignment.mutateAsync();
-      showMessage(t('vouchers.unassign.done'));
-    }
   }
 
   return (
@@ -43,8 +41,8 @@ export default function UnassignVoucherButton({
       variant="secondary"
       isCompact
       isDisabled={isDisabled}
-      isLoading={unassignment.isPending}
-      onPress={() => requestUnassignment().catch(showError)}
+      isLoading={isPending}
+      onPress={requestUnassignment}
     />
   );
 }

@@ -76,7 +76,7 @@ function VoucherCard({ voucher, timeZone }: VoucherCardProps): ReactElement {
   return (
     <ListCard>
       <Row justify="space-between" canWrap style={styles.summary}>
-        <Column style={styles.facts}>
+        <Column style={styles.details}>
           <AppText variant="bodyStrong" selectable>
             {code}
           </AppText>
@@ -111,7 +111,7 @@ function VoucherCard({ voucher, timeZone }: VoucherCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.md },
-  facts: { flexBasis: 140, flexGrow: 1, gap: 2 },
+  details: { flexBasis: 140, flexGrow: 1, gap: 2 },
 });
 
 export default memo(VoucherCard);

@@ -14,18 +14,14 @@ import i18next from '../../i18n';
 import type { RouteParams } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { createId } from '../../utils/createId';
+import { createPositiveIntegerSchema } from '../../utils/validation';
 import { MAX_ORDER_QUANTITY } from './orderLimits';
 
 const QUANTITY_MESSAGE = i18next.t('vouchers.order.invalidQuantity', { max: MAX_ORDER_QUANTITY });
 
 const orderSchema = z.object({
   productId: z.string(i18next.t('vouchers.order.missingProduct')),
-  quantity: z
-    .string()
-    .trim()
-    .regex(/^\d+$/, QUANTITY_MESSAGE)
-    .transform(Number)
-    .refine(quantity => quantity >= 1 && quantity <= MAX_ORDER_QUANTITY, QUANTITY_MESSAGE),
+  quantity: createPositiveIntegerSchema(MAX_ORDER_QUANTITY, QUANTITY_MESSAGE),
 });
 
 interface VoucherOrderFormProps {
@@ -51,8 +47,9 @@ export default function VoucherOrderForm({
     },
     schema: orderSchema,
     async onSubmit(order) {
-      await orderCreation.mutateAsync({ id: orderId, ...order });
-      showMessage(t('vouchers.order.done', { count: order.quantity }));
+      // A retry after a lost response returns the stored order, whose quantity can differ.
+      const storedOrder = await orderCreation.mutateAsync({ id: orderId, ...order });
+      showMessage(t('vouchers.order.done', { count: storedOrder.quantity }));
       navigation.goBack();
     },
   });
