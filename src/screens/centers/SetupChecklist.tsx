@@ -77,6 +77,9 @@ export default function SetupChecklist(): ReactElement | null {
   );
   const steps = [venue, venue?.rooms[0], proctor];
   const completedCount = steps.filter(Boolean).length;
+  if (completedCount === steps.length) {
+    return null;
+  }
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -12,6 +13,9 @@ import { useAppTheme } from '../../theme';
 import { countFreeSeats, formatRegistrationCountdown } from '../../utils/examStatus';
 import { joinWithDots } from '../../utils/text';
 
+/** Below this width, the icon and the larger text would wrap the countdown inside its value. */
+const MIN_WIDTH_WITH_ICON = 380;
+
 interface RegistrationCardProps {
   exam: Schemas['Exam'];
 }
@@ -19,6 +23,8 @@ interface RegistrationCardProps {
 export default function RegistrationCard({ exam }: RegistrationCardProps): ReactElement {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_WITH_ICON;
   const countdown = useServerTime(nowMs =>
     formatRegistrationCountdown(exam.registrationDeadline, nowMs),
   );
@@ -28,9 +34,9 @@ export default function RegistrationCard({ exam }: RegistrationCardProps): React
   return (
     <Card isHighlighted>
       <Row>
-        <Hourglass size={20} color={palette.accent} />
+        {!isCompact && <Hourglass size={20} color={palette.accent} />}
         <Column flex={1}>
-          <AppText variant="bodyStrong" color="onHighlight">
+          <AppText variant={isCompact ? 'label' : 'bodyStrong'} color="onHighlight">
             {countdown}
           </AppText>
         </Column>
@@ -42,7 +48,10 @@ export default function RegistrationCard({ exam }: RegistrationCardProps): React
         isOnHighlight
       />
       <AppText variant="caption" color="onHighlightSecondary">
-        {joinWithDots(progressLabel, t('common.freeSeatCount', { count: countFreeSeats(exam) }))}
+        {joinWithDots(
+          candidateCount > 0 && progressLabel,
+          t('common.freeSeatCount', { count: countFreeSeats(exam) }),
+        )}
       </AppText>
     </Card>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import Column from '../../components/Column';
 import ListSkeleton from '../../components/ListSkeleton';
-import NoMatches from '../../components/NoMatches';
 import PagedList from '../../components/PagedList';
 import QueryBoundary from '../../components/QueryBoundary';
 import SectionHeader from '../../components/SectionHeader';
@@ -75,9 +74,7 @@ export default function ExamList({
             data={listedExams}
             hasGaps
             ListHeaderComponent={pinnedCards.length > 0 ? <>{pinnedCards}</> : null}
-            ListEmptyComponent={
-              <Column gap="md">{search === '' ? emptyState : <NoMatches />}</Column>
-            }
+            ListEmptyComponent={<Column gap="md">{emptyState}</Column>}
             renderItem={({ item, index }) => renderExam(item, index)}
           />
         </>

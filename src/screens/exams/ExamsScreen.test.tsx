@@ -74,6 +74,17 @@ it('shows "No matches" for a search without results', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
+it('hides the filter counts during a search', async () => {
+  await createTestApp().launch();
+  await screen.findByRole('tab', { name: /^Upcoming \d/ });
+
+  await pressButton('Search');
+  await enterText('Search exam, room or staff', 'chemistry');
+
+  await screen.findByText('No matches');
+  expect(screen.queryByRole('tab', { name: /^Upcoming \d/ })).not.toBeOnTheScreen();
+});
+
 it('appends the next page', async () => {
   const app = createTestApp();
   app.api.handlers['GET /centers/{id}/exams'] = ({ query }) => ({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -42,10 +43,32 @@ export default function ExamsScreen(): ReactElement {
   const filterOptions = filters.map(value => ({
     value,
     label: t(`exams.filters.${value}`),
-    count: counts?.[value],
+    count: search === '' ? counts?.[value] : undefined,
   }));
   const FilterControl = isManager ? FilterChips : SegmentedControl;
   const hasNoExams = counts !== undefined && counts.upcoming + counts.past === 0;
+
+  function renderEmptyState(): ReactElement {
+    if (search !== '') {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={t('common.noMatches')}
+          message={t('exams.noMatchesInFilter', { filter: t(`exams.filters.${filter}`) })}
+        />
+      );
+    }
+    if (hasNoExams) {
+      return <NoExamsYet staffRole={role} />;
+    }
+    return (
+      <EmptyState
+        icon={CalendarDays}
+        title={t(`exams.empty.${filter}.title`)}
+        message={t(`exams.empty.${filter}.message`)}
+      />
+    );
+  }
 
   return (
     <TabScreenLayout
@@ -80,17 +103,7 @@ export default function ExamsScreen(): ReactElement {
         center={center}
         filter={filter}
         search={search}
-        emptyState={
-          hasNoExams ? (
-            <NoExamsYet staffRole={role} />
-          ) : (
-            <EmptyState
-              icon={CalendarDays}
-              title={t(`exams.empty.${filter}.title`)}
-              message={t(`exams.empty.${filter}.message`)}
-            />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
     </TabScreenLayout>
   );

@@ -11,7 +11,6 @@ import Row from '../../components/Row';
 import { useActionState } from '../../hooks/useActionState';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../theme';
-import { joinWithDots } from '../../utils/text';
 import UnassignVoucherButton from './UnassignVoucherButton';
 import { useExamVoucherAssignment } from './useExamVoucherAssignment';
 
@@ -26,35 +25,25 @@ export default function CandidateVoucherCard({
 }: CandidateVoucherCardProps): ReactElement | null {
   const { id, name, voucherId, voucherCode } = candidate;
   const { t } = useTranslation();
-  const { isHidden, isDisabled, reason } = useActionState(
-    exam,
-    voucherId ? 'unassignVouchers' : 'assignVouchers',
-  );
+  const { isDisabled } = useActionState(exam, voucherId ? 'unassignVouchers' : 'assignVouchers');
   const { availability, isPending, requestAssignment } = useExamVoucherAssignment(exam, [id]);
 
   if (voucherCode === undefined) {
     return null;
   }
 
-  const availabilityText = availability && t('vouchers.candidate.availableCount', availability);
-  const subtitle = voucherCode
-    ? joinWithDots(t('vouchers.candidate.label'), reason)
-    : (reason ?? availabilityText);
+  const availabilityText =
+    !isDisabled && availability && t('vouchers.candidate.availableCount', availability);
+  const subtitle = voucherCode ? t('vouchers.candidate.label') : availabilityText;
   const button =
     voucherId && voucherCode ? (
-      <UnassignVoucherButton
-        voucherId={voucherId}
-        code={voucherCode}
-        candidateName={name}
-        isDisabled={isDisabled}
-      />
+      <UnassignVoucherButton voucherId={voucherId} code={voucherCode} candidateName={name} />
     ) : (
       <Button
         label={t('vouchers.assign.action')}
         accessibilityLabel={t('vouchers.assign.title')}
         variant="secondary"
         isCompact
-        isDisabled={isDisabled}
         isLoading={isPending}
         onPress={() =>
           requestAssignment({
@@ -80,7 +69,7 @@ export default function CandidateVoucherCard({
             </AppText>
           ) : null}
         </Column>
-        {!isHidden && button}
+        {!isDisabled && button}
       </Row>
     </Card>
   );

@@ -8,14 +8,12 @@ interface UnassignVoucherButtonProps {
   voucherId: string;
   code: string;
   candidateName: string;
-  isDisabled?: boolean;
 }
 
 export default function UnassignVoucherButton({
   voucherId,
   code,
   candidateName,
-  isDisabled,
 }: UnassignVoucherButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isPending, runAction } = useAsyncAction();
@@ -40,7 +38,6 @@ export default function UnassignVoucherButton({
       accessibilityLabel={t('vouchers.unassign.actionFor', { code })}
       variant="secondary"
       isCompact
-      isDisabled={isDisabled}
       isLoading={isPending}
       onPress={requestUnassignment}
     />
