@@ -59,3 +59,18 @@ it('shows the remaining center after the selected one is deleted', async () => {
     await screen.findByRole('button', { name: /Current center: York Institute/ }),
   ).toBeOnTheScreen();
 });
+
+async function revokeLastMembership() {
+  const app = createTestApp();
+  await app.launch('EditCenter');
+  await screen.findByLabelText('Center name');
+  app.api.data.currentUser.memberships = [];
+  await act(refetchMemberships);
+  await screen.findByRole('heading', { name: /^Welcome/ });
+}
+
+it('names the lost center on Welcome', async () => {
+  await revokeLastMembership();
+
+  expect(screen.getByText(`You no longer have access to ${CENTER.name}.`)).toBeOnTheScreen();
+});

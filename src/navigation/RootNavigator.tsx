@@ -44,6 +44,7 @@ import { useSessionStore } from '../store/sessionStore';
 import CenterTabs from './CenterTabs';
 import type { RouteParams } from './types';
 import { useInvitationLinks } from './useInvitationLinks';
+import { useLastCenterName } from './useLastCenterName';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -115,6 +116,7 @@ function getCenterScreens({ centerId, role }: Schemas['Membership']): ReactEleme
 function getSignedInScreens(
   user: Schemas['CurrentUser'] | undefined,
   membership: Schemas['Membership'] | undefined,
+  lastCenterName: string | undefined,
 ): ReactElement {
   if (!user) {
     return <Stack.Screen name="LoadUser" component={LoadUserScreen} />;
@@ -128,7 +130,7 @@ function getSignedInScreens(
       {isMember ? (
         getCenterScreens(membership)
       ) : (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} initialParams={{ lastCenterName }} />
       )}
       {/* The key closes these screens when the first membership starts or the last one ends. */}
       <Stack.Group navigationKey={String(isMember)}>{accountScreens}</Stack.Group>
@@ -140,12 +142,13 @@ export default function RootNavigator(): ReactElement {
   const isSignedIn = useSessionStore(state => state.session !== null);
   const user = useCurrentUserQuery().data;
   const membership = useSelectedMembership(user);
+  const lastCenterName = useLastCenterName(isSignedIn, membership?.center.name);
   useInvitationLinks(isSignedIn && Boolean(user?.displayName));
 
   return (
     <CurrentUserContext value={user ?? null}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isSignedIn ? getSignedInScreens(user, membership) : signedOutScreens}
+        {isSignedIn ? getSignedInScreens(user, membership, lastCenterName) : signedOutScreens}
       </Stack.Navigator>
     </CurrentUserContext>
   );

@@ -17,7 +17,7 @@ export type RouteParams = {
   VerifyCode: { email: string };
   LoadUser: undefined;
   CompleteProfile: undefined;
-  Welcome: undefined;
+  Welcome: { lastCenterName?: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   EditProfile: undefined;

@@ -20,7 +20,7 @@ export default function CodeInput({ ref, onChange, onFilled }: CodeInputProps): 
     <OtpInput
       ref={ref}
       numberOfDigits={CODE_LENGTH}
-      focusColor={palette.text}
+      hideStick
       onTextChange={onChange}
       onFilled={onFilled}
       textInputProps={{

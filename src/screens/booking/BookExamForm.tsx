@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormLayout from '../../components/FormLayout';
+import Notice from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar/SnackbarProvider';
 import { useBookExam } from '../../hooks/queries/useBooking';
 import { useForm } from '../../hooks/useForm';
@@ -43,6 +44,9 @@ export default function BookExamForm({ options, templateExam }: BookExamFormProp
       subtitle={t('booking.timeZone', { zoneName: formatTimeZoneName(options.timeZone) })}
       submitLabel={t('booking.book.submit')}
     >
+      {templateExam && templateExam.candidateCount > 0 && (
+        <Notice message={t('booking.book.candidatesNotCopied')} />
+      )}
       <BookingFields form={form} options={options} />
     </FormLayout>
   );

@@ -237,3 +237,22 @@ it.each([
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
+
+it.each([
+  ['keeps a date that is still bookable', '2027-01-21T10:00:00.000Z', '2027-01-21T10:00:00.000Z'],
+  ['replaces a date that is too soon', '2027-01-11T10:00:00.000Z', '2027-01-13T10:00:00.000Z'],
+])('%s when a cancelled exam is rebooked', async (_, startAt, expectedStartAt) => {
+  const app = createAppAt();
+  Object.assign(app.api.data.exams[0], { status: 'cancelled', startAt });
+  await openFilledForm(app);
+
+  const booking = await submitBooking(app);
+
+  expect(booking.startAt).toBe(expectedStartAt);
+});
+
+it("says that the template's candidates are not copied", async () => {
+  await openFilledForm(createAppAt());
+
+  expect(await screen.findByText(/Candidates aren't carried over/)).toBeOnTheScreen();
+});

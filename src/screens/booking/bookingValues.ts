@@ -81,14 +81,28 @@ function getDefaultSelections({
   };
 }
 
+/** The replacement of a cancelled or rejected exam keeps its date while that is bookable. */
+function getDefaultStart(
+  templateExam: Schemas['Exam'] | undefined,
+  timeZone: string,
+  nowMs: number,
+): LocalDateTime {
+  if (!templateExam) {
+    return getFirstBookableStart(DEFAULT_START_TIME, timeZone, nowMs);
+  }
+  const templateStart = toLocalDateTime(templateExam.startAt, timeZone);
+  const firstStart = getFirstBookableStart(templateStart.time, timeZone, nowMs);
+  const isReplacement = templateExam.status === 'cancelled' || templateExam.status === 'rejected';
+  return isReplacement && templateStart.date > firstStart.date ? templateStart : firstStart;
+}
+
 export function getNewBookingValues(
   options: BookingOptions,
   templateExam: Schemas['Exam'] | undefined,
   nowMs: number,
 ): BookingValues {
   const templateValues = templateExam && getExamValues(templateExam, options);
-  const startTime = templateValues?.startAt.time ?? DEFAULT_START_TIME;
-  const startAt = getFirstBookableStart(startTime, options.timeZone, nowMs);
+  const startAt = getDefaultStart(templateExam, options.timeZone, nowMs);
   return {
     ...(templateValues ?? getDefaultSelections(options)),
     startAt,

@@ -75,7 +75,7 @@ export default function SetupChecklist(): ReactElement | null {
   const proctor = [...staff.items, ...staff.invitations].find(
     ({ role, status }) => role === 'proctor' && (status === 'active' || status === 'sent'),
   );
-  const steps = [venue, venue?.rooms[0], proctor];
+  const steps = [venue?.rooms[0], proctor];
   const completedCount = steps.filter(Boolean).length;
   if (completedCount === steps.length) {
     return null;

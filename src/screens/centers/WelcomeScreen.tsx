@@ -11,6 +11,7 @@ import IconTile from '../../components/IconTile';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Logo from '../../components/Logo';
+import Notice from '../../components/Notice';
 import ScreenLayout from '../../components/ScreenLayout';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
@@ -21,9 +22,10 @@ import { spacing } from '../../theme';
 import SyncAttentionNotice from '../sync/SyncAttentionNotice';
 import PendingInvitationRow from './PendingInvitationRow';
 
-export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export default function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { displayName, email, invitations } = useCurrentUser();
+  const { lastCenterName } = route.params;
   const signOut = useSignOut();
   const hasInvitations = invitations.length > 0;
 
@@ -39,6 +41,9 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
             {t('centers.welcome.message')}
           </AppText>
         </Column>
+        {lastCenterName ? (
+          <Notice message={t('centers.welcome.accessEnded', { name: lastCenterName })} />
+        ) : null}
         <SyncAttentionNotice hasMargins={false} />
         {hasInvitations && (
           <>

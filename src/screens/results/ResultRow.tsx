@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
 import type { Schemas } from '../../services/api/types';
 import { joinWithDots } from '../../utils/text';
 import ResultScore from './ResultScore';
-
-const MIN_WIDTH_WITH_AVATAR = 360;
 
 interface ResultRowProps {
   examId: string;
@@ -19,8 +16,6 @@ interface ResultRowProps {
 function ResultRow({ examId, result, isKindVisible }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { candidateId, candidateName, seatNumber, kind } = result;
 
   return (
@@ -30,7 +25,7 @@ function ResultRow({ examId, result, isKindVisible }: ResultRowProps): ReactElem
         seatNumber !== undefined && t('common.seatNumber', { seatNumber }),
         isKindVisible && t(`results.kinds.${kind}`),
       )}
-      leading={hasAvatar && <Avatar name={candidateName} />}
+      leading={<Avatar name={candidateName} />}
       trailing={<ResultScore result={result} />}
       onPress={() => navigation.navigate('CandidateDetail', { examId, candidateId })}
     />
