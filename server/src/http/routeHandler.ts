@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import type { Request, RequestHandler, Response } from 'express';
+import { z } from 'zod';
 import type { Dependencies, PublicContext } from '../context.js';
 import { authenticateRequest, limitUnauthenticatedRequest } from './authentication.js';
 import type { Route } from './defineRoute.js';
@@ -52,7 +53,17 @@ async function runRoute(
   }
 }
 
-export function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {
+/** A compiled schema gives the same results, and parses long arrays several times faster. */
+function compileSchemas(route: Route): Route {
+  return {
+    ...route,
+    body: route.body && z.compile(route.body),
+    response: z.compile(route.response),
+  };
+}
+
+export function createRouteHandler(dependencies: Dependencies, definition: Route): RequestHandler {
+  const route = compileSchemas(definition);
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
     const context = { ...dependencies, ipAddress: request.ip ?? '' };

@@ -60,7 +60,7 @@ export function decideBatch(
     }
     const candidate = candidatesById.get(update.candidateId);
     const decision = decideUpdate(update, candidate, isClosedOut);
-    updatesById.set(update.operationId, { ...update, ...decision });
+    updatesById.set(update.operationId, Object.assign(decision, update));
     if (candidate && decision.outcome === 'applied') {
       candidatesById.set(candidate.id, {
         ...candidate,
