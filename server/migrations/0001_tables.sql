@@ -93,6 +93,7 @@ CREATE TABLE "candidates" (
 	"registered_at" timestamp (3) with time zone,
 	"attendance" "attendance_status" DEFAULT 'unknown' NOT NULL,
 	"attendance_operation_id" uuid,
+	"released_voucher_id" uuid,
 	"invited_at" timestamp (3) with time zone,
 	"last_reminder_at" timestamp (3) with time zone,
 	"reminder_count" integer DEFAULT 0 NOT NULL,
@@ -267,6 +268,7 @@ CREATE TABLE "voucher_orders" (
 CREATE TABLE "vouchers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"order_id" uuid NOT NULL,
+	"center_id" uuid NOT NULL,
 	"code" text NOT NULL,
 	"product_id" uuid NOT NULL,
 	"candidate_id" uuid,
@@ -308,6 +310,7 @@ ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_candidate_id_candidates_id_fk" F
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answer_sheet_pages_answer_sheet_id_index" ON "answer_sheet_pages" USING btree ("answer_sheet_id");--> statement-breakpoint
 CREATE INDEX "attendance_updates_exam_id_index" ON "attendance_updates" USING btree ("exam_id");--> statement-breakpoint
+CREATE INDEX "attendance_updates_after_closeout_index" ON "attendance_updates" USING btree ("candidate_id") WHERE "attendance_updates"."error_code" = 'exam_closed_out' or "attendance_updates"."recorded_by" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "candidates_email_unique" ON "candidates" USING btree ("exam_id","email");--> statement-breakpoint
 CREATE INDEX "candidates_exam_id_registered_index" ON "candidates" USING btree ("exam_id","registered");--> statement-breakpoint
 CREATE UNIQUE INDEX "results_candidate_id_kind_index" ON "results" USING btree ("candidate_id","kind");--> statement-breakpoint
@@ -324,14 +327,18 @@ CREATE INDEX "incident_notes_exam_id_index" ON "incident_notes" USING btree ("ex
 CREATE INDEX "exam_events_exam_id_created_at_index" ON "exam_events" USING btree ("exam_id","created_at");--> statement-breakpoint
 CREATE INDEX "exams_center_id_start_at_id_index" ON "exams" USING btree ("center_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "exams_center_id_status_start_at_id_index" ON "exams" USING btree ("center_id","status","start_at","id");--> statement-breakpoint
-CREATE INDEX "exams_room_id_start_at_index" ON "exams" USING btree ("room_id","start_at");--> statement-breakpoint
+CREATE INDEX "exams_center_id_proctor_id_status_index" ON "exams" USING btree ("center_id","proctor_id","status");--> statement-breakpoint
+CREATE INDEX "exams_room_id_start_at_status_index" ON "exams" USING btree ("room_id","start_at","status");--> statement-breakpoint
 CREATE INDEX "exams_proctor_id_start_at_index" ON "exams" USING btree ("proctor_id","start_at");--> statement-breakpoint
 CREATE INDEX "exams_trainer_id_start_at_index" ON "exams" USING btree ("trainer_id","start_at");--> statement-breakpoint
 CREATE INDEX "exams_created_by_index" ON "exams" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "exams_open_index" ON "exams" USING btree ("center_id","product_id","start_at","id") WHERE "exams"."status" in ('pending_approval', 'approved', 'started');--> statement-breakpoint
 CREATE INDEX "exams_due_index" ON "exams" USING btree ("start_at") WHERE "exams"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "exams_unprocessed_index" ON "exams" USING btree ("id") WHERE "exams"."status" <> "exams"."processed_status";--> statement-breakpoint
 CREATE INDEX "materials_exam_id_index" ON "materials" USING btree ("exam_id");--> statement-breakpoint
 CREATE INDEX "outbox_messages_pending_index" ON "outbox_messages" USING btree ("created_at") WHERE "outbox_messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "voucher_orders_center_id_created_at_id_index" ON "voucher_orders" USING btree ("center_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "voucher_orders_submitted_index" ON "voucher_orders" USING btree ("center_id") WHERE "voucher_orders"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "voucher_orders_unprocessed_index" ON "voucher_orders" USING btree ("id") WHERE "voucher_orders"."status" <> "voucher_orders"."processed_status";--> statement-breakpoint
-CREATE INDEX "vouchers_order_id_state_index" ON "vouchers" USING btree ("order_id","state");
+CREATE INDEX "vouchers_order_id_index" ON "vouchers" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "vouchers_list_index" ON "vouchers" USING btree ("center_id","product_id","state","expires_at","code");

@@ -42,3 +42,19 @@ CREATE TRIGGER exams_status_transition BEFORE UPDATE OF status ON exams
 CREATE TRIGGER voucher_orders_status_transition BEFORE UPDATE OF status ON voucher_orders
   FOR EACH ROW WHEN (OLD.status <> NEW.status)
   EXECUTE FUNCTION check_status_transition('submitted -> fulfilled', 'submitted -> rejected');
+--> statement-breakpoint
+
+CREATE FUNCTION set_voucher_center() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT center_id INTO NEW.center_id FROM voucher_orders WHERE id = NEW.order_id;
+  IF NOT FOUND THEN
+    RAISE foreign_key_violation USING MESSAGE = format(
+      'vouchers.order_id %s is not in voucher_orders', NEW.order_id);
+  END IF;
+  RETURN NEW;
+END
+$$;
+--> statement-breakpoint
+
+CREATE TRIGGER vouchers_center BEFORE INSERT OR UPDATE OF order_id, center_id ON vouchers
+  FOR EACH ROW EXECUTE FUNCTION set_voucher_center();

@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { ValidationError } from './errors.js';
 import { idSchema, timestampSchema } from './schemas.js';
@@ -10,6 +11,9 @@ export interface Page<Item> {
 }
 
 export const cursorSchema = z.string().max(2000).optional();
+
+/** Text in a cursor. It is not trimmed, and PostgreSQL rejects a parameter that contains NUL. */
+export const cursorTextSchema = z.string().refine(text => !text.includes('\0'));
 
 /** The sort key of a list that is ordered by a timestamp, then by id. */
 export const timestampKeySchema = z.tuple([timestampSchema, idSchema]);
@@ -42,4 +46,13 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
       "The next page couldn't be loaded. Refresh the list.",
     );
   }
+}
+
+/** Builds the condition for the rows after `cursorKey` in a list that is ordered by `sortKey`. */
+export function followsCursor(
+  sortKey: SQLWrapper[],
+  cursorKey: unknown[],
+  direction: 'asc' | 'desc' = 'asc',
+): SQL {
+  return direction === 'asc' ? sql`${sortKey} > ${cursorKey}` : sql`${sortKey} < ${cursorKey}`;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { attendanceStatus } from './candidates.js';
 import { createIdColumn, createTimestampColumn } from './columns.js';
@@ -34,7 +35,12 @@ export const attendanceUpdates = pgTable(
     recordedAt: createTimestampColumn().notNull(),
     receivedAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.examId)],
+  table => [
+    index().on(table.examId),
+    index('attendance_updates_after_closeout_index')
+      .on(table.candidateId)
+      .where(sql`${table.errorCode} = 'exam_closed_out' or ${table.recordedBy} is null`),
+  ],
 );
 
 export type AttendanceRecord = typeof attendanceUpdates.$inferSelect;

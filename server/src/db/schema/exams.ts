@@ -73,10 +73,14 @@ export const exams = pgTable(
   table => [
     index().on(table.centerId, table.startAt, table.id),
     index().on(table.centerId, table.status, table.startAt, table.id),
-    index().on(table.roomId, table.startAt),
+    index().on(table.centerId, table.proctorId, table.status),
+    index().on(table.roomId, table.startAt, table.status),
     index().on(table.proctorId, table.startAt),
     index().on(table.trainerId, table.startAt),
     index().on(table.createdBy),
+    index('exams_open_index')
+      .on(table.centerId, table.productId, table.startAt, table.id)
+      .where(sql`${table.status} in ('pending_approval', 'approved', 'started')`),
     index('exams_due_index')
       .on(table.startAt)
       .where(sql`${table.status} = 'approved'`),

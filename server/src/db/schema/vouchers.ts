@@ -32,6 +32,9 @@ export const voucherOrders = pgTable(
   },
   table => [
     index().on(table.centerId, table.createdAt, table.id),
+    index('voucher_orders_submitted_index')
+      .on(table.centerId)
+      .where(sql`${table.status} = 'submitted'`),
     index('voucher_orders_unprocessed_index')
       .on(table.id)
       .where(sql`${table.status} <> ${table.processedStatus}`),
@@ -48,6 +51,10 @@ export const vouchers = pgTable(
     orderId: uuid()
       .notNull()
       .references(() => voucherOrders.id),
+    /** A trigger, which a migration adds, copies this from the order. */
+    centerId: uuid()
+      .notNull()
+      .$default(() => sql`default`),
     code: text().notNull().unique(),
     productId: uuid()
       .notNull()
@@ -60,8 +67,14 @@ export const vouchers = pgTable(
     expiresAt: date({ mode: 'string' }).notNull(),
   },
   table => [
-    index().on(table.orderId, table.state),
-    index().on(table.productId, table.state, table.expiresAt, table.code),
+    index().on(table.orderId),
+    index('vouchers_list_index').on(
+      table.centerId,
+      table.productId,
+      table.state,
+      table.expiresAt,
+      table.code,
+    ),
     check(
       'vouchers_state_matches_candidate',
       sql`(${table.state} = 'not_scheduled') = (${table.candidateId} is null)`,

@@ -16,6 +16,7 @@ import { containsText, countWhere } from '../../db/expressions.js';
 import {
   createPage,
   decodeCursor,
+  followsCursor,
   PAGE_SIZE,
   timestampKeySchema,
   type Page,
@@ -27,6 +28,8 @@ import { getEffectiveStatus, isDueToStart } from './examStatus.js';
 
 const NOW = sql.placeholder('now');
 const CENTER_ID = sql.placeholder('centerId');
+const SORT_KEY = [exams.startAt, exams.id];
+const CURSOR_KEY = [sql.placeholder('cursorStartAt'), sql.placeholder('cursorId')];
 
 // Statuses are literals, not parameters, so that a cached plan knows how selective each one is.
 const FILTER_CONDITIONS: Record<ExamFilter, SQL> = {
@@ -81,17 +84,11 @@ function matchesSearch(db: Queryable): SQL | undefined {
   );
 }
 
-function followsCursor(isLatestFirst: boolean): SQL {
-  const sortKey = sql`(${exams.startAt}, ${exams.id})`;
-  const cursorKey = sql`(${sql.placeholder('cursorStartAt')}, ${sql.placeholder('cursorId')})`;
-  return isLatestFirst ? sql`${sortKey} < ${cursorKey}` : sql`${sortKey} > ${cursorKey}`;
-}
-
 const getListQuery = definePreparedQueryVariants(
   'list_exams',
   (db, variant: ListVariant, statementName) => {
-    const isLatestFirst = LATEST_FIRST_FILTERS.includes(variant.filter);
-    const sortBy = isLatestFirst ? desc : asc;
+    const direction = LATEST_FIRST_FILTERS.includes(variant.filter) ? 'desc' : 'asc';
+    const sortBy = direction === 'asc' ? asc : desc;
     return db
       .select({
         id: exams.id,
@@ -112,10 +109,10 @@ const getListQuery = definePreparedQueryVariants(
           isVisibleExam(variant.isTrainer),
           FILTER_CONDITIONS[variant.filter],
           variant.hasSearch ? matchesSearch(db) : undefined,
-          variant.hasCursor ? followsCursor(isLatestFirst) : undefined,
+          variant.hasCursor ? followsCursor(SORT_KEY, CURSOR_KEY, direction) : undefined,
         ),
       )
-      .orderBy(sortBy(exams.startAt), sortBy(exams.id))
+      .orderBy(...SORT_KEY.map(sortBy))
       .limit(PAGE_SIZE + 1)
       .prepare(statementName);
   },

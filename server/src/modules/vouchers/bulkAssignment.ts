@@ -36,7 +36,7 @@ async function lockAvailableVouchers(
   const rows = await tx
     .select({ id: vouchers.id })
     .from(vouchers)
-    .where(isAvailableForExam(tx, access))
+    .where(isAvailableForExam(access))
     .orderBy(vouchers.expiresAt, vouchers.code)
     .limit(maxCount)
     .for('update');

@@ -4,9 +4,15 @@ import { z } from 'zod';
 import type { RequestContext } from '../../context.js';
 import { containsText } from '../../db/expressions.js';
 import { candidates, exams, rooms, type TestCenter } from '../../db/schema/index.js';
-import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  cursorTextSchema,
+  decodeCursor,
+  followsCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { idSchema, timestampSchema } from '../../http/schemas.js';
-import { cursorTextSchema, followsCursor } from './keyset.js';
 import { getManagedVoucher, type Voucher } from './voucherAccess.js';
 import { hasNoVoucher } from './voucherConditions.js';
 import type { EligibleCandidate, EligibleCandidateQuery } from './voucherSchemas.js';

@@ -1,12 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.js';
-import {
-  memberships,
-  testCenters,
-  voucherOrders,
-  vouchers,
-  type TestCenter,
-} from '../../db/schema/index.js';
+import { memberships, testCenters, vouchers, type TestCenter } from '../../db/schema/index.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { isActiveMember } from '../centers/centerAccess.js';
 
@@ -21,8 +15,7 @@ export async function getManagedVoucher(
   const [access] = await db
     .select({ voucher: vouchers, center: testCenters, role: memberships.role })
     .from(vouchers)
-    .innerJoin(voucherOrders, eq(voucherOrders.id, vouchers.orderId))
-    .innerJoin(testCenters, eq(testCenters.id, voucherOrders.centerId))
+    .innerJoin(testCenters, eq(testCenters.id, vouchers.centerId))
     .innerJoin(memberships, isActiveMember(userId))
     .where(eq(vouchers.id, voucherId));
   if (!access) {

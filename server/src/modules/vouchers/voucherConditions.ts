@@ -1,26 +1,16 @@
 import { and, eq, gte, inArray, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.js';
 import { containsText } from '../../db/expressions.js';
-import { candidates, examProducts, exams, voucherOrders, vouchers } from '../../db/schema/index.js';
+import { candidates, examProducts, exams, vouchers } from '../../db/schema/index.js';
 import { getLocalDate } from '../../utils/time.js';
 import type { ExamAccess } from '../exams/examAccess.js';
 
 const EXPIRY_WARNING_DAYS = 30;
 
-export function belongsToCenter(db: Queryable, centerId: string): SQL {
-  return inArray(
-    vouchers.orderId,
-    db
-      .select({ id: voucherOrders.id })
-      .from(voucherOrders)
-      .where(eq(voucherOrders.centerId, centerId)),
-  );
-}
-
 /** Builds the condition for vouchers that can be assigned to a candidate of the exam. */
-export function isAvailableForExam(db: Queryable, { exam, center }: ExamAccess): SQL | undefined {
+export function isAvailableForExam({ exam, center }: ExamAccess): SQL | undefined {
   return and(
-    belongsToCenter(db, center.id),
+    eq(vouchers.centerId, center.id),
     eq(vouchers.productId, exam.productId),
     eq(vouchers.state, 'not_scheduled'),
     gte(vouchers.expiresAt, getLocalDate(exam.startAt, center.timezone)),
@@ -45,11 +35,13 @@ export function matchesVoucherSearch(
     .select({ id: examProducts.id })
     .from(examProducts)
     .where(containsText(examProducts.title, search));
+  const examIds = db.select({ id: exams.id }).from(exams).where(eq(exams.centerId, centerId));
+  // With a join instead of the array, PostgreSQL matches the names of every center's candidates.
+  const isCenterCandidate = sql`${candidates.examId} = any(array${examIds})`;
   const candidateIds = db
     .select({ id: candidates.id })
     .from(candidates)
-    .innerJoin(exams, and(eq(exams.id, candidates.examId), eq(exams.centerId, centerId)))
-    .where(containsText(candidates.name, search));
+    .where(and(isCenterCandidate, containsText(candidates.name, search)));
   return or(
     inArray(vouchers.productId, productIds),
     // Codes have no accents, and `unaccent` would dominate the cost of scanning a center's vouchers.

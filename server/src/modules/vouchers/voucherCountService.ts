@@ -7,7 +7,6 @@ import { getManagedCenter } from '../centers/centerAccess.js';
 import { getExamAccess } from '../exams/examAccess.js';
 import { requireActionWindow } from '../exams/examGuards.js';
 import {
-  belongsToCenter,
   hasNoVoucher,
   isAvailableForExam,
   isExpiringSoon,
@@ -30,7 +29,7 @@ export async function countVouchers(
       expiring: countWhere(isExpiringSoon(getLocalDate(clock.now(), center.timezone))),
     })
     .from(vouchers)
-    .where(and(belongsToCenter(db, centerId), matchesVoucherSearch(db, centerId, search)))
+    .where(and(eq(vouchers.centerId, centerId), matchesVoucherSearch(db, centerId, search)))
     .groupBy(vouchers.productId);
   const getTotal = (filter: VoucherFilter): number =>
     products.reduce((total, product) => total + product[filter], 0);
@@ -56,7 +55,7 @@ export async function getVoucherAvailability(
   const access = await getExamAccess(context, examId);
   requireActionWindow('assignVouchers', access);
   return {
-    availableCount: await db.$count(vouchers, isAvailableForExam(db, access)),
+    availableCount: await db.$count(vouchers, isAvailableForExam(access)),
     requiredCount: await db.$count(
       candidates,
       and(eq(candidates.examId, examId), hasNoVoucher(db)),

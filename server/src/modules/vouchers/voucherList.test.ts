@@ -26,6 +26,10 @@ async function createCenterWithVouchers() {
   return { ...fixture, otherProduct, vouchersByState };
 }
 
+function getResponseFields({ id, orderId, code, productId, candidateId, state, expiresAt }) {
+  return { id, orderId, code, productId, candidateId, state, expiresAt };
+}
+
 function listVouchers({ manager, center }, query = {}) {
   return manager.get(`/centers/${center.id}/vouchers`).query(query);
 }
@@ -42,7 +46,7 @@ it.each(['not_scheduled', 'scheduled', 'redeemed'])('lists the %s vouchers', asy
 
   const response = await listVouchers(fixture, { state });
 
-  expect(response.body.items).toMatchObject([fixture.vouchersByState[state]]);
+  expect(response.body.items).toMatchObject([getResponseFields(fixture.vouchersByState[state])]);
 });
 
 it("omits another center's vouchers for the same product", async () => {
@@ -52,7 +56,7 @@ it("omits another center's vouchers for the same product", async () => {
 
   const response = await listVouchers(fixture);
 
-  expect(response.body.items).toMatchObject([voucher]);
+  expect(response.body.items).toMatchObject([getResponseFields(voucher)]);
 });
 
 it.each([
@@ -63,7 +67,9 @@ it.each([
 
   const response = await listVouchers(fixture, { search });
 
-  expect(response.body.items).toMatchObject([fixture.vouchersByState[expectedState]]);
+  expect(response.body.items).toMatchObject([
+    getResponseFields(fixture.vouchersByState[expectedState]),
+  ]);
 });
 
 it('searches by a part of the code, in any case', async () => {
@@ -72,7 +78,7 @@ it('searches by a part of the code, in any case', async () => {
 
   const response = await listVouchers(fixture, { search: '7k2m' });
 
-  expect(response.body.items).toMatchObject([voucher]);
+  expect(response.body.items).toMatchObject([getResponseFields(voucher)]);
 });
 
 it('pages by product and expiry date, with expired vouchers last', async () => {

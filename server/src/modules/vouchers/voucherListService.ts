@@ -2,13 +2,19 @@ import { and, eq, gte, inArray, lt, sql, type SQL, type SQLWrapper } from 'drizz
 import { z } from 'zod';
 import type { RequestContext } from '../../context.js';
 import type { Queryable } from '../../db/client.js';
-import { examProducts, voucherOrders, vouchers, type TestCenter } from '../../db/schema/index.js';
-import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import { examProducts, vouchers, type TestCenter } from '../../db/schema/index.js';
+import {
+  createPage,
+  cursorTextSchema,
+  decodeCursor,
+  followsCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { getLocalDate } from '../../utils/time.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
-import { cursorTextSchema, followsCursor } from './keyset.js';
-import { belongsToCenter, isExpiringSoon, matchesVoucherSearch } from './voucherConditions.js';
+import { isExpiringSoon, matchesVoucherSearch } from './voucherConditions.js';
 import { selectVoucherDetails } from './voucherDetails.js';
 import type { VoucherDetail, VoucherListQuery } from './voucherSchemas.js';
 
@@ -22,27 +28,28 @@ const sortKeySchema = z.tuple([
 ]);
 
 /**
- * Selects the ids of one page of unexpired and one page of expired vouchers per product, a superset
- * of the list's page. Each is an index range scan, so the center's other vouchers are not sorted.
+ * Selects the page's voucher codes. It reads at most one page of unexpired and one page of expired
+ * vouchers per product from `vouchers_list_index`, so the center's other vouchers are not sorted.
  */
-function selectLeadingVoucherIds(
+function selectPageCodes(
   db: Queryable,
-  productCondition: SQL | undefined,
-  voucherCondition: SQL | undefined,
+  condition: SQL | undefined,
+  sortKey: SQLWrapper[],
   today: string,
-): SQLWrapper {
+): SQL {
   const selectRange = (expiryCondition: SQL): SQLWrapper =>
     db
-      .select({ id: vouchers.id })
+      .select({ expiresAt: vouchers.expiresAt, code: vouchers.code })
       .from(vouchers)
-      .where(and(eq(vouchers.productId, examProducts.id), expiryCondition, voucherCondition))
+      .where(and(eq(vouchers.productId, examProducts.id), expiryCondition, condition))
       .orderBy(vouchers.expiresAt, vouchers.code)
       .limit(PAGE_SIZE + 1);
-  const unexpiredIds = selectRange(gte(vouchers.expiresAt, today));
-  const expiredIds = selectRange(lt(vouchers.expiresAt, today));
-  return sql`(select leading_vouchers.id
-    from ${examProducts}, lateral (${unexpiredIds} union all ${expiredIds}) as leading_vouchers
-    where ${productCondition})`;
+  const unexpiredRange = selectRange(gte(vouchers.expiresAt, today));
+  const expiredRange = selectRange(lt(vouchers.expiresAt, today));
+  return sql`(select ${vouchers.code}
+    from ${examProducts}, lateral (${unexpiredRange} union all ${expiredRange}) as ${vouchers}
+    order by ${sql.join(sortKey, sql`, `)}
+    limit ${PAGE_SIZE + 1})`;
 }
 
 /** Sorts by product, then by expiry date with the dates that have passed last. */
@@ -61,25 +68,17 @@ async function getVoucherPage(
     vouchers.expiresAt,
     vouchers.code,
   ];
-  const cursorKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
-  const orderedProductIds = db
-    .select({ id: voucherOrders.productId })
-    .from(voucherOrders)
-    .where(eq(voucherOrders.centerId, center.id));
-
-  const voucherIds = selectLeadingVoucherIds(
-    db,
-    and(
-      inArray(examProducts.id, orderedProductIds),
-      cursorKey && gte(examProducts.title, cursorKey[0]),
-    ),
-    and(belongsToCenter(db, center.id), filter, cursorKey && followsCursor(sortKey, cursorKey)),
-    today,
+  const condition = and(
+    eq(vouchers.centerId, center.id),
+    filter,
+    cursor ? followsCursor(sortKey, decodeCursor(cursor, sortKeySchema)) : undefined,
   );
+
+  const pageCodes = selectPageCodes(db, condition, sortKey, today);
   const rows = await selectVoucherDetails(
     context,
     center,
-    inArray(vouchers.id, voucherIds),
+    inArray(vouchers.code, pageCodes),
     sortKey,
   );
   return createPage(rows, ({ productTitle, productId, expiresAt, code }) => [

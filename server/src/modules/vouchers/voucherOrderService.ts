@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Queryable } from '../../db/client.js';
 import { examProducts, users, voucherOrders } from '../../db/schema/index.js';
@@ -7,6 +7,7 @@ import { ConflictError, FieldError } from '../../http/errors.js';
 import {
   createPage,
   decodeCursor,
+  followsCursor,
   PAGE_SIZE,
   timestampKeySchema,
   type Page,
@@ -14,6 +15,8 @@ import {
 import { getManagedCenter } from '../centers/centerAccess.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
 import type { VoucherOrderBody, VoucherOrderDetail } from './voucherSchemas.js';
+
+const SORT_KEY = [voucherOrders.createdAt, voucherOrders.id];
 
 function selectOrders(
   db: Queryable,
@@ -30,7 +33,7 @@ function selectOrders(
     .innerJoin(examProducts, eq(examProducts.id, voucherOrders.productId))
     .leftJoin(users, eq(users.id, voucherOrders.createdBy))
     .where(and(eq(voucherOrders.centerId, centerId), condition))
-    .orderBy(desc(voucherOrders.createdAt), desc(voucherOrders.id))
+    .orderBy(...SORT_KEY.map(desc))
     .limit(PAGE_SIZE + 1);
 }
 
@@ -41,7 +44,7 @@ export async function listVoucherOrders(
 ): Promise<Page<VoucherOrderDetail>> {
   await getManagedCenter(db, centerId, user.id);
   const isOlderThanCursor = cursor
-    ? sql`(${voucherOrders.createdAt}, ${voucherOrders.id}) < ${decodeCursor(cursor, timestampKeySchema)}`
+    ? followsCursor(SORT_KEY, decodeCursor(cursor, timestampKeySchema), 'desc')
     : undefined;
   const rows = await selectOrders(db, centerId, isOlderThanCursor);
   return createPage(rows, order => [order.createdAt, order.id]);

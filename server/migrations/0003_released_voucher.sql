@@ -1,1 +1,0 @@
-ALTER TABLE "candidates" ADD COLUMN "released_voucher_id" uuid;

@@ -1,1 +1,0 @@
-CREATE INDEX "vouchers_product_id_state_expires_at_code_index" ON "vouchers" USING btree ("product_id","state","expires_at","code");
