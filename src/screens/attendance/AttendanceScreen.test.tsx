@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { EXAM_IDS } from '../../../dev/fakeApi/coreData';
 import { createExam, getTimestampAfter } from '../../../dev/fakeApi/fixtures';
 import { createLargeRoster } from '../../../test/largeRoster';
@@ -189,5 +190,15 @@ describe('marking', () => {
     await pressButton('Mark Present');
 
     expect(await screen.findByRole('button', { name: '120 to send' })).toBeOnTheScreen();
+  });
+});
+
+it('hides the footer while the keyboard is open', async () => {
+  const selectOpenKeyboard = selector => selector({ isVisible: true });
+
+  await jest.mocked(useKeyboardState).withImplementation(selectOpenKeyboard, async () => {
+    await openAttendance();
+
+    expect(screen.queryByRole('button', { name: 'Done' })).not.toBeOnTheScreen();
   });
 });
