@@ -1,21 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import ListCardItem from '../../components/ListCardItem';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import type { Schemas } from '../../services/api/types';
 import type { MarkedAttendance } from '../../store/queueStore';
-import { spacing } from '../../theme';
 import { formatIdDocument } from '../../utils/idDocument';
 import { joinWithDots } from '../../utils/text';
 import { formatMinutes } from '../../utils/time';
 import { ATTENDANCE_OPTIONS } from './attendanceOptions';
 import AttendanceToggle from './AttendanceToggle';
-
-/** Multiplied by the font scale. On a narrower screen, the toggles go under the name. */
-const MIN_WIDTH_WITH_INLINE_TOGGLES = 280;
 
 export type MarkHandler = (candidate: Schemas['Candidate'], attendance: MarkedAttendance) => void;
 
@@ -35,37 +31,37 @@ function AttendanceRow({
   onMark,
 }: AttendanceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineToggles = width >= MIN_WIDTH_WITH_INLINE_TOGGLES * fontScale;
   const { name, seatNumber, registered, extraTimeMin = 0 } = candidate;
   const subtitle = joinWithDots(
     seatNumber !== undefined && t('common.seatNumber', { seatNumber }),
     registered ? formatIdDocument(candidate) : t('attendance.notRegistered'),
   );
-  const toggles = (
-    <Row role="radiogroup" aria-label={name} style={styles.toggles}>
-      {ATTENDANCE_OPTIONS.map(option => (
-        <AttendanceToggle
-          key={option.attendance}
-          option={option}
-          candidateName={name}
-          isSelected={candidate.attendance === option.attendance}
-          isDisabled={isDisabled}
-          onPress={() => onMark(candidate, option.attendance)}
-        />
-      ))}
-    </Row>
-  );
 
   return (
     <ListCardItem index={index} itemCount={rowCount}>
-      <ListRow title={name} subtitle={subtitle} trailing={hasInlineToggles && toggles}>
+      <ListRow
+        title={name}
+        subtitle={subtitle}
+        trailing={
+          <Row role="radiogroup" aria-label={name} style={styles.toggles}>
+            {ATTENDANCE_OPTIONS.map(option => (
+              <AttendanceToggle
+                key={option.attendance}
+                option={option}
+                candidateName={name}
+                isSelected={candidate.attendance === option.attendance}
+                isDisabled={isDisabled}
+                onPress={() => onMark(candidate, option.attendance)}
+              />
+            ))}
+          </Row>
+        }
+      >
         {extraTimeMin > 0 && (
           <AppText variant="caption" tone="info">
             {t('attendance.extraTime', { duration: formatMinutes(extraTimeMin) })}
           </AppText>
         )}
-        {!hasInlineToggles && <View style={styles.stackedToggles}>{toggles}</View>}
       </ListRow>
     </ListCardItem>
   );
@@ -73,7 +69,6 @@ function AttendanceRow({
 
 const styles = StyleSheet.create({
   toggles: { gap: 6 },
-  stackedToggles: { marginTop: spacing.sm },
 });
 
 export default memo(AttendanceRow);
