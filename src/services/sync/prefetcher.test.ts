@@ -140,9 +140,9 @@ it('caches a missing roster when the connection returns', async () => {
   expect(listOfflineExamIds()).toEqual([EXAM_IDS.started]);
 });
 
-it('fills the cache again after a visibility change has cleared it', async () => {
+it('fills the cache again after a role change has cleared it', async () => {
   await phone.start();
-  api.data.currentUser.memberships[0].center.allowPreliminaryProctor = false;
+  api.data.currentUser.memberships[0].role = 'manager';
 
   await queryClient.query({ ...currentUserQuery, staleTime: 0 });
   await jest.advanceTimersByTimeAsync(2000);
