@@ -74,3 +74,9 @@ it('names the lost center on Welcome', async () => {
 
   expect(screen.getByText(`You no longer have access to ${CENTER.name}.`)).toBeOnTheScreen();
 });
+
+it('shows no Back button after the last membership has ended', async () => {
+  await revokeLastMembership();
+
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ import PrintMaterialScreen from '../screens/materials/PrintMaterialScreen';
 import ResultsScreen from '../screens/results/ResultsScreen';
 import AccountScreen from '../screens/settings/AccountScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
-import EditProfileScreen from '../screens/settings/EditProfileScreen';
+import ProfileFormScreen from '../screens/settings/ProfileFormScreen';
 import AcceptInvitationScreen from '../screens/staff/AcceptInvitationScreen';
 import InviteStaffScreen from '../screens/staff/InviteStaffScreen';
 import SyncScreen from '../screens/sync/SyncScreen';
@@ -57,7 +57,7 @@ const signedOutScreens = (
 
 const accountScreens = (
   <>
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
     <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Sync" component={SyncScreen} />

@@ -20,7 +20,7 @@ export type RouteParams = {
   Welcome: { lastCenterName?: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  EditProfile: undefined;
+  ProfileForm: undefined;
   Account: undefined;
   ChangePassword: undefined;
   Sync: undefined;

@@ -4,7 +4,7 @@ export function joinWithDots(...parts: (string | false | null | undefined)[]): s
 }
 
 /** Returns the first letters of the first two words. */
-export function getInitials(name: string): string {
+export function formatMonogram(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words
     .map(word => Array.from(word)[0])

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +19,15 @@ export interface AppBarProps {
 export default function AppBar({ title, subtitle, action }: AppBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  const canGoBack = useNavigationState(
+    state => state.routes.findIndex(route => route.key === routeKey) > 0,
+  );
 
   return (
     <Row gap="xs" style={styles.bar}>
       <View style={styles.slot}>
-        {navigation.canGoBack() && (
+        {canGoBack && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
         )}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useAppTheme, type Tone } from '../../theme';
-import { getInitials } from '../../utils/text';
+import { formatMonogram } from '../../utils/text';
 import AppText from '../AppText';
 
 const AVATAR_TONES: Tone[] = ['warning', 'info', 'review', 'neutral'];
@@ -26,7 +26,7 @@ export default function Avatar({ name, isLarge = false }: AvatarProps): ReactEle
       style={[styles.avatar, isLarge && styles.large, { backgroundColor: tones[tone].fill }]}
     >
       <AppText variant={isLarge ? 'title' : 'label'} tone={tone} allowFontScaling={false}>
-        {getInitials(name)}
+        {formatMonogram(name)}
       </AppText>
     </View>
   );

@@ -23,7 +23,7 @@ export default function SearchToolbar({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
-  function closeSearch(): void {
+  function cancelSearch(): void {
     fieldProps.onChangeText('');
     setIsOpen(false);
   }
@@ -45,9 +45,9 @@ export default function SearchToolbar({
     <Row style={styles.toolbar}>
       <IconButton
         icon={ChevronLeft}
-        label={t('common.closeSearch')}
+        label={t('common.cancelSearch')}
         isFilled
-        onPress={closeSearch}
+        onPress={cancelSearch}
       />
       <Column flex={1}>
         <SearchField autoFocus {...fieldProps} />

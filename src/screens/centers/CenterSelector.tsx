@@ -7,7 +7,7 @@ import Touchable from '../../components/Touchable';
 import { useCurrentUserQuery } from '../../hooks/queries/useCurrentUser';
 import { useMembership } from '../../hooks/useMembership';
 import { fontFamilies, radii, sizes, spacing, useAppTheme } from '../../theme';
-import { getInitials } from '../../utils/text';
+import { formatMonogram } from '../../utils/text';
 import CenterSwitcherSheet from './CenterSwitcherSheet';
 
 export default function CenterSelector(): ReactElement {
@@ -36,7 +36,7 @@ export default function CenterSelector(): ReactElement {
             allowFontScaling={false}
             style={styles.initials}
           >
-            {getInitials(center.name)}
+            {formatMonogram(center.name)}
           </AppText>
         </View>
         <View style={styles.shrinkable}>

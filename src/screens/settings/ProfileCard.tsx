@@ -15,7 +15,7 @@ export default function ProfileCard(): ReactElement {
         title={displayName}
         subtitle={email}
         leading={<Avatar name={displayName} />}
-        onPress={() => navigation.navigate('EditProfile')}
+        onPress={() => navigation.navigate('ProfileForm')}
       />
     </ListCard>
   );

@@ -14,11 +14,9 @@ export const closeoutInputSchema = z
     actualEnd: timestampSchema,
     irregularities: notesSchema.default(''),
     incident: z.boolean(),
-    incidentNotes: notesSchema
-      .default('')
-      .meta({
-        description: 'Required for an incident, unless the exam has a timestamped incident note.',
-      }),
+    incidentNotes: notesSchema.default('').meta({
+      description: 'Required for an incident, unless the exam has a timestamped incident note.',
+    }),
     signatureConfirmed: z
       .boolean()
       .refine(Boolean, 'Confirm that the report is complete and true.'),

@@ -9,9 +9,9 @@ import type { ScreenProps } from '../../navigation/types';
 import DisplayNameField from '../auth/DisplayNameField';
 import { useProfileForm } from '../auth/useProfileForm';
 
-export default function EditProfileScreen({
+export default function ProfileFormScreen({
   navigation,
-}: ScreenProps<'EditProfile'>): ReactElement {
+}: ScreenProps<'ProfileForm'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const { email } = useCurrentUser();
