@@ -1,6 +1,7 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExam } from '../../hooks/queries/useExams';
 import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { overrideConflict } from '../../services/sync/attendanceActions';
 import { dismissQueueItems } from '../../services/sync/queueActions';
@@ -16,6 +17,10 @@ export default function ConflictCard({ mark }: ConflictCardProps): ReactElement 
   const { t } = useTranslation();
   const reportWrite = useQueueWrite();
   const { candidateName: name, conflict, timeZone } = mark;
+  const examStatus = useExam(mark.examId).data?.status;
+  // After the closeout, the server refuses the mark and mails it to the manager.
+  const overrideKey =
+    examStatus === 'closed_out' || examStatus === 'completed' ? 'lateOverride' : 'override';
   const time = formatRecordedTime(mark.recordedAt, timeZone);
   const message =
     conflict.recordedByName && conflict.recordedAt
@@ -39,10 +44,10 @@ export default function ConflictCard({ mark }: ConflictCardProps): ReactElement 
           onPress: () => reportWrite(dismissQueueItems([mark]), t('sync.conflict.kept', { name })),
         },
         {
-          label: t('sync.conflict.override'),
-          accessibilityLabel: t('sync.conflict.overrideLabel', { name }),
+          label: t(`sync.conflict.${overrideKey}.action`),
+          accessibilityLabel: t(`sync.conflict.${overrideKey}.label`, { name }),
           onPress: () =>
-            reportWrite(overrideConflict(mark), t('sync.conflict.overridden', { name })),
+            reportWrite(overrideConflict(mark), t(`sync.conflict.${overrideKey}.done`, { name })),
         },
       ]}
     />

@@ -54,6 +54,7 @@ export default function RefusalCard({ group }: RefusalCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [{ kind, examId, examTitle, refusal }] = group;
   const subject = formatGroupName(group);
+  const isLateMark = kind === 'attendance' && refusal.code === 'exam_closed_out';
   const visibleItems = isExpanded ? group : group.slice(0, COLLAPSED_ITEM_COUNT);
 
   async function confirmAndDismiss(): Promise<void> {
@@ -85,7 +86,9 @@ export default function RefusalCard({ group }: RefusalCardProps): ReactElement {
       icon={ICONS_BY_KIND[kind]}
       title={t('sync.refusal.title', { subject, count: group.length })}
       examTitle={examTitle}
-      message={refusal.message}
+      message={
+        isLateMark ? t('sync.refusal.lateMark', { reason: refusal.message }) : refusal.message
+      }
       actions={actions}
     >
       <View style={[styles.content, { backgroundColor: palette.surfaceVariant }]}>

@@ -100,6 +100,17 @@ it('says who had marked Present, and when', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers only to report an absence once the exam is closed out', async () => {
+  const app = await openConflict();
+  app.api.data.exams.find(({ id }) => id === EXAM_IDS.started).status = 'closed_out';
+
+  await app.restart('Sync');
+
+  expect(
+    await screen.findByRole('button', { name: 'Report Absent: Amara Okafor' }),
+  ).toBeOnTheScreen();
+});
+
 it('sends nothing more for Keep Present', async () => {
   const { api } = await openConflict();
 
