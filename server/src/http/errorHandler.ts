@@ -1,6 +1,7 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../db/errors.js';
+import { renderErrorPage } from '../pages/renderErrorPage.js';
 import { HttpError, NotFoundError, RateLimitError, ServiceUnavailableError } from './errors.js';
 
 function toHttpError(error: unknown): HttpError {
@@ -21,8 +22,13 @@ function toHttpError(error: unknown): HttpError {
   return new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
 }
 
+/** A browser prefers HTML. The app also requests HTML documents, but with a bearer token. */
+function isBrowserRequest(request: Request): boolean {
+  return !request.headers.authorization && request.accepts(['json', 'html']) === 'html';
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+  return (error: unknown, request, response, next) => {
     if (response.headersSent) {
       next(error);
       return;
@@ -35,6 +41,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.setHeader('Retry-After', httpError.retryAfterSeconds);
     }
     const { status, code, message, details } = httpError;
-    response.status(status).json({ code, message, details });
+    if (isBrowserRequest(request)) {
+      response.status(status).type('html').send(renderErrorPage(httpError));
+    } else {
+      response.status(status).json({ code, message, details });
+    }
   };
 }

@@ -1,5 +1,9 @@
 import { brandColors as colors, SYSTEM_FONT_STACK } from '../brand.js';
 
+const CHEVRON_URL = `data:image/svg+xml,${encodeURIComponent(
+  `<svg xmlns="http://www.w3.org/2000/svg" width="20" height="20"><path d="M5 8l5 5 5-5" fill="none" stroke="${colors.text}" stroke-width="2"/></svg>`,
+)}`;
+
 export const PAGE_STYLES = `
 * { box-sizing: border-box; }
 body { margin: 0; min-height: 100vh; padding: 24px 16px 48px; overflow-wrap: anywhere;
@@ -20,6 +24,7 @@ form { display: grid; gap: 16px; }
 label { display: block; margin-bottom: 6px; font-size: 14px; font-weight: 600; }
 input, select, button, .button { width: 100%; min-height: 52px; padding: 13px 14px; border-radius: 12px; color: inherit; font: inherit; }
 input, select { border: 1px solid ${colors.inputBorder}; background: ${colors.surface}; }
+select { padding-right: 44px; appearance: none; background: url("${CHEVRON_URL}") no-repeat right 14px center; }
 button, .button { display: block; border: 1px solid ${colors.accent}; background: ${colors.accent};
   font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
 [aria-invalid=true] { border: 2px solid ${colors.danger}; }
