@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import { ValidationError } from '../../../http/errors.js';
+import { formatCount } from '../../../utils/text.js';
 import { MAX_LIST_ROWS, TooManyRowsError } from '../listLimits.js';
 
 export interface ListRow {
@@ -13,6 +15,8 @@ export interface ListRow {
 const DELIMITERS = ['\t', ';', '|', ','];
 /** Bounds the parsing time, and leaves room for blank lines and multi-line cells. */
 const MAX_LINE_COUNT = 5 * MAX_LIST_ROWS;
+/** Bounds the parsing time of very wide rows. Empty cells do not count. */
+const MAX_VALUE_COUNT = 25 * MAX_LIST_ROWS;
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
 // The zero-width joiners are kept: Persian and Indic names are spelled with them.
@@ -31,7 +35,7 @@ function normalizeText(text: string): string {
 }
 
 export function normalizeCell(cell: string): string {
-  return normalizeText(cell).replace(/\s+/g, ' ').trim();
+  return cell === '' ? cell : normalizeText(cell).replace(/\s+/g, ' ').trim();
 }
 
 function parseLine(line: string, delimiter: string): string[] {
@@ -57,6 +61,15 @@ function detectDelimiter(text: string): string {
   return delimiters[addressCounts.indexOf(Math.max(...addressCounts))] ?? ',';
 }
 
+function assertValueCount(text: string): void {
+  if (text.split(/[\t;|,\n]+/, MAX_VALUE_COUNT + 1).length > MAX_VALUE_COUNT) {
+    throw new ValidationError(
+      'too_many_values',
+      `This list is too large. The limit is ${formatCount(MAX_VALUE_COUNT, 'value')}. Keep only the name and email columns.`,
+    );
+  }
+}
+
 export function splitTextIntoRows(rawText: string): ListRow[] {
   const lines = normalizeText(rawText).split(
     /\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/,
@@ -66,6 +79,7 @@ export function splitTextIntoRows(rawText: string): ListRow[] {
     throw new TooManyRowsError();
   }
   const text = lines.join('\n');
+  assertValueCount(text);
   const delimiter = detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
 
   const rows: ListRow[] = [];

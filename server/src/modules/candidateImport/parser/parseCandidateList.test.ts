@@ -112,6 +112,33 @@ it.each([
   expect(parseText(text)).toMatchObject([{ problem: expect.stringContaining(expectedProblem) }]);
 });
 
+it.each([
+  'Ana Ruiz ana. ruiz@example.com',
+  'ana ruiz ana. ruiz@example.com',
+  'Ana Ruiz a. ruiz@example.com',
+  'Ana Ruiz ana ruiz@example.com',
+  'Ana Ruiz-ana@example.com',
+])('asks where the name ends in %j', text => {
+  expect(parseText(text)[0].problem).toContain('Where does the name end?');
+});
+
+it.each([
+  "Seán O'Brien Jr. sean@example.com",
+  'Kiran K. kiran@example.com',
+  'Li Li li@example.com',
+  'li li li@example.com',
+  'Ana ruiz ana@example.com',
+  'Ana Ruiz ruiz-ana@example.com',
+  'Jean-Luc Roy Jean-luc@example.com',
+  'Ana, Ruiz-ana@example.com',
+])('finds the end of the name in %j', text => {
+  expect(parseText(text)[0].problem).toBeUndefined();
+});
+
+it.each(['a,', 'a <a@b>;'])('states the limit for 1 MB of %j on one line', fragment => {
+  expect(() => parseText(fragment.repeat(1_000_000 / fragment.length))).toThrow('50,000 values');
+});
+
 it('reports a recipient without an address between two others', () => {
   const entries = parseText('Ana Ruiz <ana@example.com>; Elif Kaya; Bo Li <bo@example.com>');
 

@@ -33,13 +33,19 @@ function selectContentRows(rows: ListRow[]): ListRow[] {
 
 function readListFields(rows: ListRow[]): LineFields[] {
   let columns: ListColumns | undefined;
-  return selectContentRows(rows).flatMap((row, index) => {
+  const listFields: LineFields[] = [];
+  for (const [index, row] of selectContentRows(rows).entries()) {
     if (index === 0 ? isHeaderRow(row) : isRepeatedHeaderRow(row)) {
       columns = findColumns(row.cells);
-      return [];
+      continue;
     }
-    return readRowFields(row, columns).map(fields => ({ ...fields, line: row.line }));
-  });
+    const rowFields = readRowFields(row, columns);
+    if (listFields.length + rowFields.length > MAX_LIST_ROWS) {
+      throw new TooManyRowsError();
+    }
+    listFields.push(...rowFields.map(fields => ({ ...fields, line: row.line })));
+  }
+  return listFields;
 }
 
 /**
@@ -55,9 +61,6 @@ function getMaxNamePartCount(listFields: CandidateFields[]): number {
 /** Returns at least one entry for each row that has text and is not a title or header. */
 export function parseCandidateList(rows: ListRow[]): ListEntry[] {
   const listFields = readListFields(rows);
-  if (listFields.length > MAX_LIST_ROWS) {
-    throw new TooManyRowsError();
-  }
   const maxNamePartCount = getMaxNamePartCount(listFields);
 
   return listFields.map(({ line, nameParts, email, problem: rowProblem }) => {

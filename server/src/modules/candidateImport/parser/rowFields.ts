@@ -1,3 +1,4 @@
+import { findBoundaryProblem } from './addressBoundary.js';
 import type { ListColumns } from './listHeader.js';
 import { normalizeCell, type ListRow } from './listRows.js';
 
@@ -90,11 +91,14 @@ function readSingleCandidate(cells: string[]): CandidateFields {
   );
   const words = cells.flatMap(cell => cell.split(ADDRESS_BOUNDARY_PATTERN));
   const addresses = new Set(words.filter(word => word.includes('@')).map(cleanAddress));
-  return addresses.size > 1
-    ? {
-        ...fields,
-        problem: 'This line has several email addresses. Put one candidate on each line',
-      }
+  if (addresses.size > 1) {
+    return {
+      ...fields,
+      problem: 'This line has several email addresses. Put one candidate on each line',
+    };
+  }
+  return textCells.length === 1
+    ? { ...fields, problem: findBoundaryProblem(textCells.join('')) }
     : fields;
 }
 
