@@ -1,9 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { ValidationError } from '../../http/errors.js';
 
 const MAX_MEGAPIXELS = 100;
+/** A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes per pixel. */
+const MAX_PROGRESSIVE_MEGAPIXELS = 50;
 /** About 350 dpi on the long edge of an A4 page. */
 const PAGE_EDGE_PIXELS = 4096;
 const THUMBNAIL_EDGE_PIXELS = 640;
@@ -41,17 +43,21 @@ function throwDamagedImageError(): never {
   throw new ValidationError('image_damaged', 'This photo is damaged or incomplete. Take it again.');
 }
 
+function assertPixelCount({ width, height, isProgressive }: Metadata): void {
+  const maxMegapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > maxMegapixels * 1_000_000) {
+    throw new ValidationError(
+      'image_too_many_pixels',
+      `This photo's resolution is too high. The limit is ${maxMegapixels} megapixels for this kind of file.`,
+    );
+  }
+}
+
 /** `photo` is a file's content or its path. */
 export async function createPageImages(photo: Buffer | string): Promise<PageImages> {
   // The default, `failOn: 'warning'`, refuses the valid JPEG files of some Android cameras.
   const image = sharp(photo, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwDamagedImageError);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw new ValidationError(
-      'image_too_many_pixels',
-      `This photo's resolution is too high. The limit is ${MAX_MEGAPIXELS} megapixels.`,
-    );
-  }
+  assertPixelCount(await image.metadata().catch(throwDamagedImageError));
 
   const page = await image
     .resize(PAGE_EDGE_PIXELS, PAGE_EDGE_PIXELS, RESIZE_OPTIONS)

@@ -22,9 +22,9 @@ function createPhotoOfSize(sizeBytes) {
 }
 
 /** Rewrites the frame header only, which is faster than encoding that many pixels. */
-function createPhotoWithDimensions(width, height) {
-  const photo = Buffer.from(PHOTO);
-  const frameOffset = photo.indexOf('ffc0', 'hex');
+async function createPhotoWithDimensions(width, height, { progressive = false } = {}) {
+  const photo = await createImage().jpeg({ progressive }).toBuffer();
+  const frameOffset = photo.indexOf(progressive ? 'ffc2' : 'ffc0', 'hex');
   photo.writeUInt16BE(height, frameOffset + 5);
   photo.writeUInt16BE(width, frameOffset + 7);
   return photo;
@@ -51,7 +51,13 @@ const REFUSALS = [
     name: 'a page over 100 megapixels',
     status: 422,
     message: 'The limit is 100 megapixels',
-    arrange: arrangeFile(createPhotoWithDimensions(10_001, 10_000)),
+    arrange: arrangeFile(await createPhotoWithDimensions(10_001, 10_000)),
+  },
+  {
+    name: 'a progressive JPEG over 50 megapixels',
+    status: 422,
+    message: 'The limit is 50 megapixels',
+    arrange: arrangeFile(await createPhotoWithDimensions(5001, 10_000, { progressive: true })),
   },
   {
     name: 'a PDF',
