@@ -104,3 +104,19 @@ it('refuses official results before the closeout', async () => {
 
   await expect(importCsv(COMPLETE_CSV)).rejects.toThrow('has the status started');
 });
+
+it('refuses a file without scores when a candidate was present', async () => {
+  const { importCsv } = await createMarkedExam();
+
+  await expect(importCsv('email,score')).rejects.toThrow('no row with a score');
+});
+
+it('completes an exam that nobody attended from a file without scores', async () => {
+  const exam = await createTestExam(await createTestCenter(), { status: 'closed_out' });
+  await createTestCandidate(exam, { attendance: 'absent' });
+  const filePath = await writeTemporaryFile('email,score');
+
+  await runBackOffice('import-results', exam.id, filePath, '--kind=official');
+
+  expect((await findRow(exams, exam.id)).status).toBe('completed');
+});

@@ -8,6 +8,7 @@ import {
   postAttendance,
 } from '../../test/attendance.js';
 import { createTemporaryPath, runBackOffice } from '../../test/backOffice.js';
+import { createTestResult } from '../../test/candidateFactories.js';
 import { createTestVoucher, findRow, insertRow } from '../../test/factories.js';
 import { clock, dependencies } from '../../test/testServer.js';
 import { answerSheetPages, answerSheets, incidentNotes, vouchers } from '../db/schema/index.js';
@@ -59,6 +60,15 @@ describe('correct-attendance', () => {
     await runBackOffice('correct-attendance', fixture.candidate.id, 'absent');
 
     expect((await findRow(vouchers, voucher.id)).state).toBe('not_scheduled');
+  });
+
+  it('refuses absence for a candidate with a result', async () => {
+    const { candidate } = await createClosedExam('present');
+    await createTestResult(candidate);
+
+    await expect(runBackOffice('correct-attendance', candidate.id, 'absent')).rejects.toThrow(
+      'has a result',
+    );
   });
 
   it('refuses absence for a candidate with a submitted answer sheet', async () => {

@@ -1,10 +1,25 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Dependencies } from '../../context.js';
-import { runInTransaction } from '../../db/client.js';
+import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
-import { answerSheets, attendanceUpdates, candidates } from '../../db/schema/index.js';
+import { answerSheets, attendanceUpdates, candidates, results } from '../../db/schema/index.js';
 import { refinalizeCandidateVoucher } from '../vouchers/voucherLifecycle.js';
 import { lockExamInStatus } from './examLock.js';
+
+async function assertCanBeAbsent(tx: Transaction, candidateId: string): Promise<void> {
+  const sheetCount = await tx.$count(
+    answerSheets,
+    and(eq(answerSheets.candidateId, candidateId), ne(answerSheets.status, 'draft')),
+  );
+  if (sheetCount > 0) {
+    throw new Error(`Candidate ${candidateId} has a submitted answer sheet and cannot be absent`);
+  }
+  if ((await tx.$count(results, eq(results.candidateId, candidateId))) > 0) {
+    throw new Error(
+      `Candidate ${candidateId} has a result and cannot be absent. Delete it from the results table first.`,
+    );
+  }
+}
 
 export async function correctAttendance(
   { db, clock }: Dependencies,
@@ -23,12 +38,8 @@ export async function correctAttendance(
     const { examId } = candidate;
     await lockExamInStatus(tx, examId, ['closed_out', 'completed'], now);
 
-    const isSubmittedSheet = and(
-      eq(answerSheets.candidateId, candidateId),
-      ne(answerSheets.status, 'draft'),
-    );
-    if (attendance === 'absent' && (await tx.$count(answerSheets, isSubmittedSheet)) > 0) {
-      throw new Error(`Candidate ${candidateId} has a submitted answer sheet and cannot be absent`);
+    if (attendance === 'absent') {
+      await assertCanBeAbsent(tx, candidateId);
     }
 
     const update = {

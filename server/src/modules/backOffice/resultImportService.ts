@@ -104,13 +104,14 @@ export async function importResults(
   resultImport: ResultImport,
 ): Promise<ImportSummary> {
   const { examId, kind, rows } = resultImport;
-  if (rows.length === 0) {
-    throw new Error('The file has no row with a score');
-  }
   return runInTransaction(db, async tx => {
     await lockExamInStatus(tx, examId, EXAM_STATUSES_BY_KIND[kind], clock.now());
     const roster = await tx.select().from(candidates).where(eq(candidates.examId, examId));
-    await saveScores(tx, matchCandidates(resultImport, roster), kind, clock.now());
+    if (rows.length > 0) {
+      await saveScores(tx, matchCandidates(resultImport, roster), kind, clock.now());
+    } else if (roster.some(candidate => candidate.attendance === 'present')) {
+      throw new Error('The file has no row with a score');
+    }
 
     const missingCount = await countMissingResults(tx, resultImport);
     const isCompleted = kind === 'official' && missingCount === 0;
