@@ -9,10 +9,16 @@ export interface MailContent {
   footer?: string;
 }
 
+export interface MailAttachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
 export interface Mail extends MailContent {
   to: string;
   replyTo?: string;
-  attachments?: { filename: string; contentType: string; content: string }[];
+  attachments?: MailAttachment[];
 }
 
 export interface Mailer {

@@ -56,7 +56,7 @@ export async function applyExamConsequences(tx: Transaction, exam: Exam, now: Da
   }
   if (decision === 'rejected') {
     await releaseExamVouchers(tx, exam.id);
-    await enqueueCancellationNotices(tx, exam.id, undefined);
+    await enqueueCancellationNotices(tx, exam.id, now);
   }
   await tx.insert(examEvents).values({ examId: exam.id, type: decision, createdAt: now });
   const notice = await createDecisionNotice(tx, exam, decision);

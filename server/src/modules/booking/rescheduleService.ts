@@ -1,10 +1,11 @@
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
 import { candidates, exams, vouchers, type Exam, type Room } from '../../db/schema/index.js';
 import { FieldError } from '../../http/errors.js';
 import { formatCount } from '../../utils/text.js';
 import { formatExamDateTime, getLocalDate } from '../../utils/time.js';
+import { reassignSeats } from '../candidates/candidateSeating.js';
 import {
   formatExamDetails,
   getExamDescription,
@@ -54,31 +55,14 @@ async function assertVouchersValid(
   }
 }
 
-/** Moves each candidate whose seat number exceeds the room's capacity to the lowest free seat. */
-async function reassignSeats(tx: Transaction, { exam, room }: ExamDescription): Promise<void> {
-  await tx.execute(sql`
-    with displaced_candidates as (
-      select id, row_number() over (order by seat_number) as ordinal
-      from candidates
-      where exam_id = ${exam.id} and seat_number > ${room.capacity}
-    ), free_seats as (
-      select seat_number, row_number() over (order by seat_number) as ordinal
-      from generate_series(1, ${room.capacity}::integer) as seat_number
-      where seat_number not in (select seat_number from candidates where exam_id = ${exam.id})
-    )
-    update candidates set seat_number = free_seats.seat_number
-    from displaced_candidates join free_seats using (ordinal)
-    where candidates.id = displaced_candidates.id`);
-}
-
 function enqueueRescheduleNotices(
   tx: Transaction,
+  { user, clock }: RequestContext,
   description: ExamDescription,
-  replyTo: string,
 ): Promise<void> {
   const { exam, product, center } = description;
-  return enqueueCandidateNotices(tx, exam.id, {
-    replyTo,
+  const notice = {
+    replyTo: user.email,
     subject: `Changed: ${product.title}`,
     heading: 'Your exam has a new time or room',
     paragraphs: [
@@ -92,7 +76,8 @@ function enqueueRescheduleNotices(
         value: formatExamDateTime(exam.registrationDeadline, center.timezone),
       },
     ],
-  });
+  };
+  return enqueueCandidateNotices(tx, description, notice, clock.now());
 }
 
 /** Stores the times and room of `exam`. The caller has locked `lockedRoom` and the exam's row. */
@@ -116,7 +101,7 @@ export async function rescheduleExam(
   await assertCapacity(tx, description);
   await assertVouchersValid(tx, description);
 
-  await reassignSeats(tx, description);
+  await reassignSeats(tx, examId, description.room.capacity);
   await recordExamEvent(tx, context, { examId, type: 'rescheduled' });
-  await enqueueRescheduleNotices(tx, description, context.user.email);
+  await enqueueRescheduleNotices(tx, context, description);
 }

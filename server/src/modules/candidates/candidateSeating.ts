@@ -52,3 +52,27 @@ export async function changeSeating(
     await tx.update(candidates).set({ extraTimeMin }).where(eq(candidates.id, candidate.id));
   }
 }
+
+/**
+ * Moves each candidate whose seat number exceeds `capacity` to the lowest free seat. The caller must
+ * hold the exam's row lock.
+ */
+export async function reassignSeats(
+  tx: Transaction,
+  examId: string,
+  capacity: number,
+): Promise<void> {
+  await tx.execute(sql`
+    with displaced_candidates as (
+      select id, row_number() over (order by seat_number) as ordinal
+      from candidates
+      where exam_id = ${examId} and seat_number > ${capacity}
+    ), free_seats as (
+      select seat_number, row_number() over (order by seat_number) as ordinal
+      from generate_series(1, ${capacity}::integer) as seat_number
+      where seat_number not in (select seat_number from candidates where exam_id = ${examId})
+    )
+    update candidates set seat_number = free_seats.seat_number
+    from displaced_candidates join free_seats using (ordinal)
+    where candidates.id = displaced_candidates.id`);
+}

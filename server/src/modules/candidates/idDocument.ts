@@ -1,5 +1,7 @@
 import type { RosterCandidate } from './candidateSchemas.js';
 
+export const ID_DOCUMENT_PARAGRAPH = 'On the day, bring the ID document that you registered with.';
+
 export const ID_DOCUMENT_LABELS: Record<NonNullable<RosterCandidate['idDocType']>, string> = {
   passport: 'Passport',
   id_card: 'ID card',

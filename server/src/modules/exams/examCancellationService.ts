@@ -20,7 +20,7 @@ export async function cancelExam(context: RequestContext, examId: string): Promi
     await recordExamEvent(tx, context, { examId, type: 'cancelled' });
     // Candidates of a rejected exam were notified when the rejection was processed.
     if (access.exam.processedStatus !== 'rejected') {
-      await enqueueCancellationNotices(tx, examId, context.user.email);
+      await enqueueCancellationNotices(tx, examId, context.clock.now(), context.user.email);
     }
   });
   return getExamDetail(context, examId);

@@ -1,7 +1,7 @@
 import { renderPage } from '../../pages/renderPage.js';
 import { formatExamDateTime } from '../../utils/time.js';
 import { PROVISIONAL_DATE_PARAGRAPH } from '../candidateMail/candidateMailContent.js';
-import { ID_DOCUMENT_PARAGRAPH } from './confirmationMail.js';
+import { ID_DOCUMENT_PARAGRAPH } from '../candidates/idDocument.js';
 import { ExamDetails } from './pageComponents.js';
 import type { CandidateDescription, RegistrationState } from './registrationLookup.js';
 

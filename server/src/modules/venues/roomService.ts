@@ -4,6 +4,7 @@ import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { candidates, examProducts, exams, rooms, type Room } from '../../db/schema/index.js';
 import { ConflictError } from '../../http/errors.js';
+import { reassignSeats } from '../candidates/candidateSeating.js';
 import { assertNoOpenExam, formatExamName, IS_OPEN_EXAM } from '../centers/openExams.js';
 import { lockManagedRoom, lockManagedVenue } from './venueAccess.js';
 import type { RoomInput } from './venueSchemas.js';
@@ -48,6 +49,17 @@ async function assertOpenExamsFit(tx: Transaction, room: Room, timeZone: string)
   }
 }
 
+async function reassignOpenExamSeats(tx: Transaction, room: Room): Promise<void> {
+  const openExams = await tx
+    .select({ id: exams.id })
+    .from(exams)
+    .where(and(eq(exams.roomId, room.id), IS_OPEN_EXAM))
+    .for('no key update');
+  for (const exam of openExams) {
+    await reassignSeats(tx, exam.id, room.capacity);
+  }
+}
+
 export function updateRoom(
   { db, user }: RequestContext,
   roomId: string,
@@ -56,7 +68,10 @@ export function updateRoom(
   return runInTransaction(db, async tx => {
     const { center, room } = await lockManagedRoom(tx, roomId, user.id);
     const updatedRoom = { ...room, ...changes };
-    await assertOpenExamsFit(tx, updatedRoom, center.timezone);
+    if (updatedRoom.capacity < room.capacity) {
+      await assertOpenExamsFit(tx, updatedRoom, center.timezone);
+      await reassignOpenExamSeats(tx, updatedRoom);
+    }
 
     await tx.update(rooms).set(updatedRoom).where(eq(rooms.id, roomId));
     return updatedRoom;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createCandidateFixture } from '../../../test/candidateFactories.js';
 import {
   createTestCandidate,
   createTestCenter,
@@ -87,6 +88,16 @@ it.each([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+it('moves a candidate whose seat a lower capacity removes', async () => {
+  const { manager, room, exam } = await createCandidateFixture({ candidate: { seatNumber: 20 } });
+
+  await manager.patch(`/rooms/${room.id}`, { capacity: 5 });
+
+  expect((await manager.get(`/exams/${exam.id}/candidates`)).body.items).toMatchObject([
+    { seatNumber: 1 },
+  ]);
+});
 
 describe.each(['center', 'venue', 'room'])('a %s with an open exam', resourceName => {
   it.each(['pending_approval', 'approved', 'started'])(
