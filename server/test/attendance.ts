@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { candidates } from '../src/db/schema/index.js';
-import { createTestCandidate, createTestCenter, createTestExam, findRow } from './factories.js';
+import { createCandidateFixture } from './candidateFactories.js';
+import { findRow } from './factories.js';
 import { clock } from './testServer.js';
 
 /** Creates a center with a started exam and its candidate Ana Ruiz. */
-export async function createAttendanceFixture(examOverrides = {}, candidateOverrides = {}) {
-  const fixture = await createTestCenter();
-  const exam = await createTestExam(fixture, { status: 'started', ...examOverrides });
-  return { ...fixture, exam, candidate: await createTestCandidate(exam, candidateOverrides) };
+export function createAttendanceFixture(examOverrides = {}, candidateOverrides = {}) {
+  return createCandidateFixture({
+    exam: { status: 'started', ...examOverrides },
+    candidate: candidateOverrides,
+  });
 }
 
 export function createUpdate(candidate, attendance, previousUpdate?) {

@@ -11,6 +11,7 @@ import {
   voucherOrders,
   vouchers,
 } from '../src/db/schema/index.js';
+import { hashSecret } from '../src/modules/auth/secretHash.js';
 import { createSession } from '../src/modules/auth/sessionService.js';
 import { generateRegistrationCode } from '../src/modules/candidates/registrationCode.js';
 import { addMilliseconds, DAY_MS, getLocalDate, MINUTE_MS } from '../src/utils/time.js';
@@ -45,6 +46,10 @@ export async function createTestUser(overrides = {}) {
   });
   const token = await createSession(db, user.id, 'password', clock.now());
   return { ...user, token, ...createApiClient(token) };
+}
+
+export async function createUserWithPassword(password) {
+  return createTestUser({ passwordHash: await hashSecret(password) });
 }
 
 export async function createTestMember(center, role, overrides = {}) {

@@ -3,7 +3,9 @@ import { createScenario } from '../../dev/scenario/createScenario.js';
 import { getSampleRequest } from '../../dev/scenario/getSampleRequest.js';
 import { sendSampleRequest } from '../../dev/scenario/sampleRequest.js';
 import { routes } from '../../src/routes.js';
+import { createTestMember } from '../factories.js';
 import { baseUrl, dependencies } from '../testServer.js';
+import { prepareOperation } from './prepareOperation.js';
 
 const CALLERS = ['manager', 'proctor', 'trainer', 'revoked', 'outsider', 'signedOut'];
 
@@ -133,3 +135,15 @@ it.each(routes)('gives each caller the expected status from $operationId', async
 
   expect(statuses).toEqual(STATUSES_BY_OPERATION[route.operationId]);
 });
+
+it.each(routes.filter(route => /^\/(exams|candidates|answer-sheets|materials)\//.test(route.path)))(
+  'gives a trainer of other exams 404 from $operationId',
+  async route => {
+    const { scenario, validRequest } = await prepareOperation(route);
+    const trainer = await createTestMember({ id: scenario.centerId }, 'trainer');
+
+    const response = await sendSampleRequest(baseUrl, route, validRequest, trainer.token);
+
+    expect(response.status).toBe(404);
+  },
+);

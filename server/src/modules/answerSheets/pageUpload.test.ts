@@ -34,7 +34,7 @@ function arrangeFile(content) {
   return async () => ({ ...(await createTestSheet()), content });
 }
 
-const REFUSALS = [
+const INVALID_UPLOADS = [
   {
     name: 'a 21st page',
     status: 422,
@@ -117,16 +117,19 @@ const REFUSALS = [
   },
 ];
 
-it.each(REFUSALS)('refuses $name and stores no file', async ({ arrange, status, message }) => {
-  const { uploadPage, content } = await arrange();
-  const fileCount = await countStoredFiles();
+it.each(INVALID_UPLOADS)(
+  'refuses $name and stores no file',
+  async ({ arrange, status, message }) => {
+    const { uploadPage, content } = await arrange();
+    const fileCount = await countStoredFiles();
 
-  const response = await uploadPage(content);
+    const response = await uploadPage(content);
 
-  expect(response.status).toBe(status);
-  expect(response.body.message).toContain(message);
-  expect(await countStoredFiles()).toBe(fileCount);
-});
+    expect(response.status).toBe(status);
+    expect(response.body.message).toContain(message);
+    expect(await countStoredFiles()).toBe(fileCount);
+  },
+);
 
 it('accepts a page of exactly 10 MiB', async () => {
   const { uploadPage } = await createTestSheet();

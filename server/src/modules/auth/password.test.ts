@@ -1,20 +1,15 @@
 import { expect, it } from 'vitest';
-import { createTestUser } from '../../../test/factories.js';
+import { createUserWithPassword } from '../../../test/factories.js';
 import { anonymousClient, createApiClient } from '../../../test/testServer.js';
-import { hashSecret } from './secretHash.js';
 
 const PASSWORD = 'correct password';
-
-async function createUserWithPassword() {
-  return createTestUser({ passwordHash: await hashSecret(PASSWORD) });
-}
 
 function signIn(email, password) {
   return anonymousClient.post('/auth/login', { email, password });
 }
 
 it('returns a token that identifies the user', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(PASSWORD);
 
   const response = await signIn(user.email, PASSWORD);
 
@@ -22,7 +17,7 @@ it('returns a token that identifies the user', async () => {
 });
 
 it('gives the same 401 for a wrong password and an unknown address', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(PASSWORD);
 
   const wrongPasswordResponse = await signIn(user.email, 'wrong password').expect(401);
   const unknownAddressResponse = await signIn('unknown@example.com', PASSWORD).expect(401);
@@ -31,7 +26,7 @@ it('gives the same 401 for a wrong password and an unknown address', async () =>
 });
 
 it('refuses the right password after 10 failures', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(PASSWORD);
   await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, 'wrong').expect(401)));
 
   const response = await signIn(user.email, PASSWORD);
@@ -41,7 +36,7 @@ it('refuses the right password after 10 failures', async () => {
 });
 
 it('does not count successful sign-ins as failures', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(PASSWORD);
   await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, PASSWORD)));
 
   expect((await signIn(user.email, PASSWORD)).status).toBe(200);

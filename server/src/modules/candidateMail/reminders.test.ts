@@ -1,20 +1,15 @@
 import { expect, it } from 'vitest';
-import {
-  createTestCandidate,
-  createTestCenter,
-  createTestExam,
-  findRow,
-} from '../../../test/factories.js';
+import { createCandidateFixture } from '../../../test/candidateFactories.js';
+import { createTestCandidate, findRow } from '../../../test/factories.js';
 import { clock, runJobs, smtpSink } from '../../../test/testServer.js';
 import { candidates } from '../../db/schema/index.js';
 import { HOUR_MS } from '../../utils/time.js';
 
 async function createReminderFixture(candidateOverrides = {}) {
-  const fixture = await createTestCenter();
-  const exam = await createTestExam(fixture);
-  const candidate = await createTestCandidate(exam, candidateOverrides);
-  const sendReminders = (body = {}) => fixture.proctor.post(`/exams/${exam.id}/reminders`, body);
-  return { ...fixture, exam, candidate, sendReminders };
+  const fixture = await createCandidateFixture({ candidate: candidateOverrides });
+  const sendReminders = (body = {}) =>
+    fixture.proctor.post(`/exams/${fixture.exam.id}/reminders`, body);
+  return { ...fixture, sendReminders };
 }
 
 it('reminds eligible non-registered candidates and counts the skipped ones', async () => {

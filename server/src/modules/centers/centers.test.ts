@@ -6,6 +6,7 @@ import {
   createTestVoucher,
   findRow,
 } from '../../../test/factories.js';
+import { clock } from '../../../test/testServer.js';
 import { testCenters } from '../../db/schema/index.js';
 
 const CENTER_INPUT = { name: 'Harbour Skills Academy', country: 'GB', timezone: 'Europe/London' };
@@ -61,6 +62,14 @@ it.each([
   expect(Object.keys(response.body.details.fieldErrors)).toEqual([fieldName]);
 });
 
+it('states the limit for a name of 201 characters', async () => {
+  const user = await createTestUser();
+
+  const response = await user.post('/centers', { ...CENTER_INPUT, name: 'a'.repeat(201) });
+
+  expect(response.body.message).toBe('Use at most 200 characters.');
+});
+
 it('keeps both of two concurrent flag changes', async () => {
   const { center, manager } = await createTestCenter();
 
@@ -102,5 +111,10 @@ it.each([
   await fixture.manager.delete(`/centers/${fixture.center.id}`).expect(204);
 
   expect((await findRow(testCenters, fixture.center.id)).archivedAt).not.toBeNull();
-  expect((await fixture.proctor.get('/me')).body.memberships).toEqual([]);
+});
+
+it('omits an archived center from the memberships of its staff', async () => {
+  const { proctor } = await createTestCenter({ archivedAt: clock.now() });
+
+  expect((await proctor.get('/me')).body.memberships).toEqual([]);
 });

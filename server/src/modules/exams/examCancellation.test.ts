@@ -22,6 +22,16 @@ it.each(['pending_approval', 'approved', 'rejected'])(
   },
 );
 
+it('cancels an exam that was not approved in time', async () => {
+  const fixture = await createTestCenter();
+  const exam = await createTestExam(fixture, { status: 'pending_approval' });
+  clock.setTime(exam.endAt);
+
+  const response = await fixture.manager.post(`/exams/${exam.id}/cancel`);
+
+  expect(response.body.status).toBe('cancelled');
+});
+
 it('refuses to cancel an approved exam at its start', async () => {
   const fixture = await createTestCenter();
   const exam = await createTestExam(fixture);

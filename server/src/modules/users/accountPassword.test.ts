@@ -1,16 +1,11 @@
 import { expect, it } from 'vitest';
-import { createTestUser } from '../../../test/factories.js';
+import { createTestUser, createUserWithPassword } from '../../../test/factories.js';
 import { anonymousClient, clock, createApiClient, db, smtpSink } from '../../../test/testServer.js';
 import { MINUTE_MS } from '../../utils/time.js';
-import { hashSecret } from '../auth/secretHash.js';
 import { createSession } from '../auth/sessionService.js';
 
 const currentPassword = 'old password';
 const newPassword = 'new password';
-
-async function createUserWithPassword() {
-  return createTestUser({ passwordHash: await hashSecret(currentPassword) });
-}
 
 async function createOtherSession(user, method) {
   return createApiClient(await createSession(db, user.id, method, clock.now()));
@@ -29,7 +24,7 @@ it('sets a first password without verification', async () => {
 });
 
 it('changes the password with the current one', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(currentPassword);
 
   await user.put('/me/password', { currentPassword, newPassword });
 
@@ -37,7 +32,7 @@ it('changes the password with the current one', async () => {
 });
 
 it('changes the password with a mailed code', async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(currentPassword);
   await anonymousClient.post('/auth/code', { email: user.email });
   const [code] = smtpSink.getMessagesTo(user.email)[0].text.match(/\d{6}/);
 
@@ -51,7 +46,7 @@ it.each([
   { label: 'a wrong password', body: { currentPassword: 'wrong' }, fieldName: 'currentPassword' },
   { label: 'a wrong code', body: { code: '004271' }, fieldName: 'code' },
 ])('answers $label with 422 for that field', async ({ body, fieldName }) => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(currentPassword);
 
   const response = await user.put('/me/password', { ...body, newPassword });
 
@@ -65,7 +60,10 @@ it.each([
 ])(
   'answers a reset %i minutes after a code sign-in with %i',
   async (minuteCount, expectedStatus) => {
-    const codeSession = await createOtherSession(await createUserWithPassword(), 'code');
+    const codeSession = await createOtherSession(
+      await createUserWithPassword(currentPassword),
+      'code',
+    );
     clock.advanceTime(minuteCount * MINUTE_MS);
 
     const response = await codeSession.put('/me/password', { newPassword });
@@ -75,7 +73,10 @@ it.each([
 );
 
 it('tells the app that a recent code sign-in needs no verification', async () => {
-  const codeSession = await createOtherSession(await createUserWithPassword(), 'code');
+  const codeSession = await createOtherSession(
+    await createUserWithPassword(currentPassword),
+    'code',
+  );
 
   const response = await codeSession.get('/me/password');
 
@@ -96,7 +97,7 @@ it.each([
 });
 
 it("signs out only the user's other phones", async () => {
-  const user = await createUserWithPassword();
+  const user = await createUserWithPassword(currentPassword);
   const otherPhone = await createOtherSession(user, 'password');
 
   await user.put('/me/password', { currentPassword, newPassword });
