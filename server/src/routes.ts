@@ -19,6 +19,7 @@ import { materialRoutes } from './modules/materials/materialRoutes.js';
 import { productRoutes } from './modules/products/productRoutes.js';
 import { registrationRoutes } from './modules/registration/registrationRoutes.js';
 import { resultRoutes } from './modules/results/resultRoutes.js';
+import { invitationRoutes } from './modules/staff/invitationRoutes.js';
 import { staffRoutes } from './modules/staff/staffRoutes.js';
 import { accountRoutes } from './modules/users/accountRoutes.js';
 import { userRoutes } from './modules/users/userRoutes.js';
@@ -48,6 +49,7 @@ export const routes: Route[] = [
   ...registrationRoutes,
   ...resultRoutes,
   ...staffRoutes,
+  ...invitationRoutes,
   ...userRoutes,
   ...venueRoutes,
   ...voucherRoutes,

@@ -20,7 +20,7 @@ export const SCENARIO_SIGN_IN_CODE = '804271';
 const passwordHash = await hashSecret(SCENARIO_PASSWORD);
 const codeHash = await hashSecret(SCENARIO_SIGN_IN_CODE);
 
-export interface ScenarioUser {
+interface ScenarioUser {
   id: string;
   email: string;
   token: string;

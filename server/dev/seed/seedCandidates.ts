@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../src/db/client.js';
 import { candidates, type Candidate, type Exam } from '../../src/db/schema/index.js';
 import { generateRegistrationCode } from '../../src/modules/candidates/registrationCode.js';
+import { CLOSED_OUT_STATUSES } from '../../src/modules/exams/examStatus.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/utils/time.js';
 
 const FIRST_NAMES =
@@ -15,7 +16,7 @@ const LAST_NAMES =
 
 function getAttendance(exam: Exam, index: number): Candidate['attendance'] {
   const isMarked =
-    exam.status === 'started' ? index % 4 !== 3 : ['closed_out', 'completed'].includes(exam.status);
+    exam.status === 'started' ? index % 4 !== 3 : CLOSED_OUT_STATUSES.includes(exam.status);
   if (!isMarked) {
     return 'unknown';
   }

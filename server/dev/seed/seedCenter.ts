@@ -93,7 +93,7 @@ export async function seedCenter(tx: Transaction, seed: SeedCenter, now: Date): 
       createdAt: addMilliseconds(startAt < now ? startAt : now, -7 * DAY_MS),
     };
     const exam = getSingleRow(await tx.insert(exams).values(examRow).returning());
-    const roster = await seedCandidates(tx, exam, seedExam.size, now);
+    const roster = await seedCandidates(tx, exam, seedExam.candidateCount, now);
     await seedExamRecords(tx, { exam, roster, manager, proctor });
   }
 }

@@ -22,7 +22,7 @@ export const SEED_PRODUCTS = {
   },
 };
 
-export type SeedUserKey = keyof typeof SEED_USERS;
+type SeedUserKey = keyof typeof SEED_USERS;
 export type SeedProductCode = keyof typeof SEED_PRODUCTS;
 
 export interface SeedExam {
@@ -31,7 +31,7 @@ export interface SeedExam {
   status: ExamStatus;
   /** Days from today and the local hour. Without it, the exam started 20 minutes ago. */
   start?: [dayOffset: number, hour: number];
-  size: number;
+  candidateCount: number;
 }
 
 export interface SeedCenter {
@@ -71,19 +71,43 @@ export const SEED_CENTERS: SeedCenter[] = [
       },
     ],
     exams: [
-      { product: 'PMF', room: 'Hall A', status: 'started', size: 24 },
-      { product: 'BEB2', room: 'Hall A', status: 'approved', start: [1, 9], size: 120 },
-      { product: 'ITSE', room: 'Room 2', status: 'approved', start: [4, 14], size: 16 },
-      { product: 'BEB2', room: 'Hall A', status: 'approved', start: [8, 10], size: 42 },
-      { product: 'DPP', room: 'Lab 1', status: 'pending_approval', start: [10, 10], size: 0 },
-      { product: 'ITSE', room: 'Room 2', status: 'pending_approval', start: [11, 9], size: 6 },
-      { product: 'PMF', room: 'Room 2', status: 'rejected', start: [15, 13], size: 4 },
-      { product: 'DPP', room: 'Lab 1', status: 'cancelled', start: [24, 11], size: 3 },
-      { product: 'PMF', room: 'Hall A', status: 'approved', start: [32, 9], size: 9 },
-      { product: 'ITSE', room: 'Room 2', status: 'closed_out', start: [-3, 10], size: 14 },
-      { product: 'DPP', room: 'Lab 1', status: 'pending_approval', start: [-6, 15], size: 2 },
-      { product: 'DPP', room: 'Lab 1', status: 'completed', start: [-20, 10], size: 12 },
-      { product: 'BEB2', room: 'Hall A', status: 'completed', start: [-37, 9], size: 42 },
+      { product: 'PMF', room: 'Hall A', status: 'started', candidateCount: 24 },
+      { product: 'BEB2', room: 'Hall A', status: 'approved', start: [1, 9], candidateCount: 120 },
+      { product: 'ITSE', room: 'Room 2', status: 'approved', start: [4, 14], candidateCount: 16 },
+      { product: 'BEB2', room: 'Hall A', status: 'approved', start: [8, 10], candidateCount: 42 },
+      {
+        product: 'DPP',
+        room: 'Lab 1',
+        status: 'pending_approval',
+        start: [10, 10],
+        candidateCount: 0,
+      },
+      {
+        product: 'ITSE',
+        room: 'Room 2',
+        status: 'pending_approval',
+        start: [11, 9],
+        candidateCount: 6,
+      },
+      { product: 'PMF', room: 'Room 2', status: 'rejected', start: [15, 13], candidateCount: 4 },
+      { product: 'DPP', room: 'Lab 1', status: 'cancelled', start: [24, 11], candidateCount: 3 },
+      { product: 'PMF', room: 'Hall A', status: 'approved', start: [32, 9], candidateCount: 9 },
+      {
+        product: 'ITSE',
+        room: 'Room 2',
+        status: 'closed_out',
+        start: [-3, 10],
+        candidateCount: 14,
+      },
+      {
+        product: 'DPP',
+        room: 'Lab 1',
+        status: 'pending_approval',
+        start: [-6, 15],
+        candidateCount: 2,
+      },
+      { product: 'DPP', room: 'Lab 1', status: 'completed', start: [-20, 10], candidateCount: 12 },
+      { product: 'BEB2', room: 'Hall A', status: 'completed', start: [-37, 9], candidateCount: 42 },
     ],
   },
   {
@@ -102,15 +126,27 @@ export const SEED_CENTERS: SeedCenter[] = [
       },
     ],
     exams: [
-      { product: 'BEB2', room: 'Amphitheatre', status: 'approved', start: [5, 9], size: 28 },
+      {
+        product: 'BEB2',
+        room: 'Amphitheatre',
+        status: 'approved',
+        start: [5, 9],
+        candidateCount: 28,
+      },
       {
         product: 'BEB2',
         room: 'Amphitheatre',
         status: 'pending_approval',
         start: [19, 9],
-        size: 5,
+        candidateCount: 5,
       },
-      { product: 'BEB2', room: 'Amphitheatre', status: 'completed', start: [-14, 9], size: 31 },
+      {
+        product: 'BEB2',
+        room: 'Amphitheatre',
+        status: 'completed',
+        start: [-14, 9],
+        candidateCount: 31,
+      },
     ],
   },
 ];

@@ -6,6 +6,7 @@ import {
   results,
 } from '../../src/db/schema/index.js';
 import type { Candidate, Exam, User } from '../../src/db/schema/index.js';
+import { CLOSED_OUT_STATUSES } from '../../src/modules/exams/examStatus.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/utils/time.js';
 
 const PASS_MARK = 60;
@@ -42,7 +43,7 @@ async function seedHistory(
       createdAt: invitedAt,
     });
   }
-  if (status === 'closed_out' || status === 'completed') {
+  if (CLOSED_OUT_STATUSES.includes(status)) {
     events.push({
       type: 'closed_out',
       actorName: proctor.displayName,
@@ -115,7 +116,7 @@ async function seedResults(tx: Transaction, { exam, roster }: SeededExam): Promi
 export async function seedExamRecords(tx: Transaction, seededExam: SeededExam): Promise<void> {
   await seedHistory(tx, seededExam);
   await seedAttendanceLog(tx, seededExam);
-  if (['closed_out', 'completed'].includes(seededExam.exam.status)) {
+  if (CLOSED_OUT_STATUSES.includes(seededExam.exam.status)) {
     await seedCloseout(tx, seededExam);
     await seedResults(tx, seededExam);
   }

@@ -12,9 +12,13 @@ import {
   vouchers,
 } from '../../src/db/schema/index.js';
 import type { Candidate, Exam } from '../../src/db/schema/index.js';
+import { generateVoucherCode } from '../../src/modules/backOffice/voucherCode.js';
+import {
+  APPROVED_OR_LATER_STATUSES,
+  CLOSED_OUT_STATUSES,
+} from '../../src/modules/exams/examStatus.js';
 import { finalizeExamVouchers } from '../../src/modules/vouchers/voucherLifecycle.js';
 import { addMilliseconds, DAY_MS, getLocalDate } from '../../src/utils/time.js';
-import { formatCodeInGroups, generateBase32Code } from '../../src/utils/tokens.js';
 import { SEED_USERS, type SeedProductCode } from './seedData.js';
 
 type VoucherOrder = typeof voucherOrders.$inferInsert;
@@ -70,7 +74,7 @@ async function seedOrder(
     return {
       orderId,
       productId,
-      code: `${product.code}-${formatCodeInGroups(generateBase32Code(8))}`,
+      code: generateVoucherCode(product.code),
       expiresAt: getLocalDate(addMilliseconds(createdAt, VALIDITY_MS), 'UTC'),
       ...(candidate && {
         candidateId: candidate.id,
@@ -96,7 +100,7 @@ async function seedExamVouchers(tx: Transaction, exam: Exam): Promise<void> {
     { centerId, productId, createdBy, createdAt, quantity: recipients.length, status: 'fulfilled' },
     recipients,
   );
-  if (status === 'closed_out' || status === 'completed') {
+  if (CLOSED_OUT_STATUSES.includes(status)) {
     await finalizeExamVouchers(tx, exam.id);
   }
 }
@@ -124,7 +128,7 @@ export async function seedVouchers(tx: Transaction, { clock }: Dependencies): Pr
   const approvedExams = await tx
     .select()
     .from(exams)
-    .where(inArray(exams.status, ['approved', 'started', 'closed_out', 'completed']));
+    .where(inArray(exams.status, APPROVED_OR_LATER_STATUSES));
   for (const exam of approvedExams) {
     await seedExamVouchers(tx, exam);
   }

@@ -17,9 +17,9 @@ export function createBackOfficeProgram(runCommand: CommandRunner): Command {
 
 /** Runs the command in `process.argv`. `--help` works without a configuration. */
 export async function runBackOffice(loadConfig: () => Config): Promise<void> {
-  const program = createBackOfficeProgram(async runCommand => {
+  const program = createBackOfficeProgram(async executeAction => {
     const dependencies = await createDependencies(loadConfig());
-    console.log(await runCommand(dependencies));
+    console.log(await executeAction(dependencies));
     await closeDependencies(dependencies);
   });
   await program.parseAsync().catch(exitWithStartupError);

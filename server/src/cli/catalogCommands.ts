@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 import { createNameSchema, timestampSchema } from '../http/schemas.js';
 import { addProduct, attachMaterial } from '../modules/backOffice/catalogService.js';
+import { durationTextSchema } from '../modules/booking/bookingSchemas.js';
 import { createArgumentParser, parseId, type CommandRunner } from './commandSupport.js';
 
 const parseCode = createArgumentParser(
@@ -12,7 +13,7 @@ const parseCode = createArgumentParser(
     .regex(/^[A-Z\d-]{1,20}$/, 'Use up to 20 letters, digits and dashes.'),
 );
 const parseTitle = createArgumentParser(createNameSchema('Give a title.'));
-const parseDuration = createArgumentParser(z.coerce.number().int().min(5).max(720));
+const parseDuration = createArgumentParser(durationTextSchema);
 
 interface ProductOptions {
   code: string;
@@ -47,7 +48,10 @@ export function addCatalogCommands(program: Command, runCommand: CommandRunner):
     .option(
       '--available-at <timestamp>',
       'locked until then, such as 2027-03-01T08:00:00Z',
-      createArgumentParser(timestampSchema),
+      createArgumentParser(
+        timestampSchema,
+        'Use a date, time and offset, such as 2027-03-01T08:00:00Z.',
+      ),
     )
     .action((examId: string, filePath: string, options: { title: string; availableAt?: Date }) =>
       runCommand(async dependencies => {

@@ -5,17 +5,21 @@ import { idSchema } from '../http/schemas.js';
 
 /** Provides a command's dependencies and prints the text that the command returns. */
 export type CommandRunner = (
-  runCommand: (dependencies: Dependencies) => Promise<string>,
+  executeAction: (dependencies: Dependencies) => Promise<string>,
 ) => Promise<void>;
 
-export function createArgumentParser<Output>(schema: z.ZodType<Output>): (value: string) => Output {
+/** `message` replaces the schema's own error message. */
+export function createArgumentParser<Output>(
+  schema: z.ZodType<Output>,
+  message?: string,
+): (value: string) => Output {
   return value => {
     const result = schema.safeParse(value);
     if (!result.success) {
-      throw new InvalidArgumentError(result.error.issues[0]?.message ?? '');
+      throw new InvalidArgumentError(message ?? result.error.issues[0]?.message ?? '');
     }
     return result.data;
   };
 }
 
-export const parseId = createArgumentParser(idSchema);
+export const parseId = createArgumentParser(idSchema, 'Use a UUID, as list-pending prints it.');

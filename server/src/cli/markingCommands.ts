@@ -35,7 +35,7 @@ export function addMarkingCommands(program: Command, runCommand: CommandRunner):
     .option(
       '--pass-mark <score>',
       'for rows without a pass_mark',
-      createArgumentParser(scoreSchema),
+      createArgumentParser(scoreSchema, 'Use a whole number.'),
     )
     .action((examId: string, filePath: string, options: ImportOptions) =>
       runCommand(async dependencies => {

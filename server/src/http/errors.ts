@@ -40,6 +40,13 @@ export class ConflictError extends HttpError {
   }
 }
 
+/** A conflict that the app shows under the form field `fieldName`. */
+export class FieldConflictError extends ConflictError {
+  constructor(fieldName: string, code: string, message: string, details?: ErrorDetails) {
+    super(code, message, { ...details, fieldErrors: { [fieldName]: message } });
+  }
+}
+
 export class PayloadTooLargeError extends HttpError {
   constructor(message: string) {
     super(413, 'payload_too_large', message);

@@ -35,7 +35,7 @@ export function formatExamDate(instant: Date, timeZone: string): string {
 }
 
 /** Example: "Athens time, UTC+3". */
-export function formatTimeZoneName(instant: Date, timeZone: string): string {
+function formatTimeZoneName(instant: Date, timeZone: string): string {
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return `${city} time, UTC${toLocalTime(instant, timeZone).toFormat('Z')}`;
 }

@@ -1,8 +1,11 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, ne, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { answerSheetPages, answerSheets, candidates } from '../../db/schema/index.js';
 import type { AnswerSheet, AnswerSheetPage } from './answerSheetSchemas.js';
+
+/** A marked sheet also counts as submitted. */
+export const IS_SUBMITTED_SHEET = ne(answerSheets.status, 'draft');
 
 export function buildPageResponse(sheetId: string, pageId: string): AnswerSheetPage {
   const pageUrl = `/answer-sheets/${sheetId}/pages/${pageId}`;

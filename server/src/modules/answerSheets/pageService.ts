@@ -16,16 +16,11 @@ function isPageOfSheet(sheetId: string, pageId: string): SQL | undefined {
   return and(eq(answerSheetPages.answerSheetId, sheetId), eq(answerSheetPages.id, pageId));
 }
 
-/** Returns the page that an earlier request stored as `pageId`, or asserts that one can be added. */
-function checkUpload(
-  access: SheetAccess,
-  pageId: string | undefined,
-  now: Date,
-): AnswerSheetPage | undefined {
-  const storedPage = access.sheet.pages.find(page => page.id === pageId);
-  if (storedPage) {
-    return storedPage;
-  }
+function findPage({ sheet }: SheetAccess, pageId: string | undefined): AnswerSheetPage | undefined {
+  return sheet.pages.find(page => page.id === pageId);
+}
+
+function assertCanAddPage(access: SheetAccess, now: Date): void {
   assertSheetEditable(access, now);
   assertCandidatePresent(access.candidate);
   if (access.sheet.pages.length >= MAX_PAGE_COUNT) {
@@ -34,7 +29,6 @@ function checkUpload(
       `An answer sheet has at most ${MAX_PAGE_COUNT} pages.`,
     );
   }
-  return undefined;
 }
 
 async function insertLastPage(
@@ -64,21 +58,25 @@ export async function addPage(
   sheetId: string,
   { id, file }: PageUpload,
 ): Promise<AnswerSheetPage> {
-  const storedPage = checkUpload(await getSheetAccess(context, sheetId), id, context.clock.now());
+  const access = await getSheetAccess(context, sheetId);
+  const storedPage = findPage(access, id);
   if (storedPage) {
     return storedPage;
   }
+  assertCanAddPage(access, context.clock.now());
+
   const images = await decodeUploadedPhoto(file.path);
   const keys = generatePageKeys();
   let mayBeCommitted = false;
   try {
     await writePageFiles(context.fileStore, keys, images);
     return await runInTransaction(context.db, async tx => {
-      const access = await lockSheet(tx, context, sheetId);
-      const concurrentPage = checkUpload(access, id, context.clock.now());
+      const lockedAccess = await lockSheet(tx, context, sheetId);
+      const concurrentPage = findPage(lockedAccess, id);
       if (concurrentPage) {
         return concurrentPage;
       }
+      assertCanAddPage(lockedAccess, context.clock.now());
       const page = await insertLastPage(tx, sheetId, { id, ...keys });
       // A COMMIT that fails on a lost connection may still have succeeded, so the files must stay.
       mayBeCommitted = true;

@@ -2,9 +2,9 @@ import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
 import { formatCount } from '../../utils/text.js';
 import { formatClockTime } from '../../utils/time.js';
-import { enqueueManagerNotice } from '../backOffice/staffNotices.js';
 import type { ExamAccess } from '../exams/examAccess.js';
 import { formatExamDetails, getExamDescription } from '../exams/examDescription.js';
+import { enqueueManagerNotice } from '../staff/managerNotices.js';
 import { getActorName } from '../users/userService.js';
 import { listLastUpdates, type DecidedBatch } from './attendanceRules.js';
 

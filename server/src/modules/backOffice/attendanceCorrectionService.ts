@@ -1,15 +1,17 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { answerSheets, attendanceUpdates, candidates, results } from '../../db/schema/index.js';
+import { IS_SUBMITTED_SHEET } from '../answerSheets/answerSheetQueries.js';
+import { CLOSED_OUT_STATUSES } from '../exams/examStatus.js';
 import { refinalizeCandidateVoucher } from '../vouchers/voucherLifecycle.js';
 import { lockExamInStatus } from './examLock.js';
 
 async function assertCanBeAbsent(tx: Transaction, candidateId: string): Promise<void> {
   const sheetCount = await tx.$count(
     answerSheets,
-    and(eq(answerSheets.candidateId, candidateId), ne(answerSheets.status, 'draft')),
+    and(eq(answerSheets.candidateId, candidateId), IS_SUBMITTED_SHEET),
   );
   if (sheetCount > 0) {
     throw new Error(`Candidate ${candidateId} has a submitted answer sheet and cannot be absent`);
@@ -36,7 +38,7 @@ export async function correctAttendance(
       throw new Error(`No candidate has the id ${candidateId}`);
     }
     const { examId } = candidate;
-    await lockExamInStatus(tx, examId, ['closed_out', 'completed'], now);
+    await lockExamInStatus(tx, examId, CLOSED_OUT_STATUSES, now);
 
     if (attendance === 'absent') {
       await assertCanBeAbsent(tx, candidateId);

@@ -3,8 +3,9 @@ import { examEvents, type Exam } from '../../db/schema/index.js';
 import type { MailContent } from '../../mail/mailer.js';
 import { formatExamDetails, getExamDescription } from '../exams/examDescription.js';
 import { enqueueCancellationNotices } from '../exams/examNotices.js';
+import { enqueueManagerNotice } from '../staff/managerNotices.js';
 import { releaseExamVouchers } from '../vouchers/voucherLifecycle.js';
-import { enqueueManagerNotice, formatRejectionReason } from './staffNotices.js';
+import { formatRejectionReason } from './rejectionReason.js';
 
 type Decision = 'approved' | 'rejected' | 'completed';
 

@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../context.js';
 import type { Queryable } from '../../db/client.js';
 import {
@@ -12,14 +12,12 @@ import {
   incidentNotes,
 } from '../../db/schema/index.js';
 import { formatCsv } from '../../utils/csv.js';
+import { IS_SUBMITTED_SHEET } from '../answerSheets/answerSheetQueries.js';
+import { listCandidateRows } from '../candidates/candidateQueries.js';
 
 /** The empty `score` column makes the file a template for the results import. */
 async function formatAttendanceCsv(db: Queryable, examId: string): Promise<string> {
-  const roster = await db
-    .select()
-    .from(candidates)
-    .where(eq(candidates.examId, examId))
-    .orderBy(candidates.seatNumber);
+  const roster = await listCandidateRows(db, examId);
   return formatCsv(
     ['candidate_id', 'seat_number', 'name', 'email', 'extra_time_min', 'attendance', 'score'],
     roster.map(row => [
@@ -64,7 +62,7 @@ async function exportSubmittedPages(
     .from(answerSheetPages)
     .innerJoin(answerSheets, eq(answerSheets.id, answerSheetPages.answerSheetId))
     .innerJoin(candidates, eq(candidates.id, answerSheets.candidateId))
-    .where(and(eq(candidates.examId, examId), ne(answerSheets.status, 'draft')));
+    .where(and(eq(candidates.examId, examId), IS_SUBMITTED_SHEET));
 
   for (const { fileKey, seatNumber, pageNumber } of pages) {
     const file = await fileStore.openFile(fileKey);

@@ -4,11 +4,11 @@ import { getSingleRow } from '../../db/rows.js';
 import { examProducts, testCenters, voucherOrders, vouchers } from '../../db/schema/index.js';
 import { formatCount } from '../../utils/text.js';
 import { toLocalTime } from '../../utils/time.js';
-import { formatCodeInGroups, generateBase32Code } from '../../utils/tokens.js';
-import { enqueueManagerNotice, formatRejectionReason } from './staffNotices.js';
+import { enqueueManagerNotice } from '../staff/managerNotices.js';
+import { formatRejectionReason } from './rejectionReason.js';
+import { generateVoucherCode } from './voucherCode.js';
 
 const VALIDITY_MONTHS = 12;
-const RANDOM_CODE_LENGTH = 8;
 
 type VoucherOrder = typeof voucherOrders.$inferSelect;
 
@@ -25,7 +25,7 @@ async function issueVouchers(
     const rows = Array.from({ length: missingCount }, () => ({
       orderId: order.id,
       productId: order.productId,
-      code: `${productCode}-${formatCodeInGroups(generateBase32Code(RANDOM_CODE_LENGTH))}`,
+      code: generateVoucherCode(productCode),
       expiresAt,
     }));
     const { rowCount } = await tx.insert(vouchers).values(rows).onConflictDoNothing();

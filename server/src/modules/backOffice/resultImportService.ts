@@ -2,6 +2,7 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
 import { answerSheets, candidates, exams, results, type Candidate } from '../../db/schema/index.js';
+import { listCandidateRows } from '../candidates/candidateQueries.js';
 import { lockExamInStatus } from './examLock.js';
 import type { ResultRow } from './resultsFile.js';
 
@@ -106,7 +107,7 @@ export async function importResults(
   const { examId, kind, rows } = resultImport;
   return runInTransaction(db, async tx => {
     await lockExamInStatus(tx, examId, EXAM_STATUSES_BY_KIND[kind], clock.now());
-    const roster = await tx.select().from(candidates).where(eq(candidates.examId, examId));
+    const roster = await listCandidateRows(tx, examId);
     if (rows.length > 0) {
       await saveScores(tx, matchCandidates(resultImport, roster), kind, clock.now());
     } else if (roster.some(candidate => candidate.attendance === 'present')) {

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.js';
 import { isConstraintViolation } from '../../db/errors.js';
 import { memberships, rooms, venues, type Room, type StaffRole } from '../../db/schema/index.js';
-import { ConflictError, FieldError } from '../../http/errors.js';
+import { FieldConflictError, FieldError } from '../../http/errors.js';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.js';
 import type { Booking, ExamChanges } from './bookingSchemas.js';
 
@@ -93,5 +93,5 @@ export function rethrowRoomOverlap(error: unknown): never {
     throw error;
   }
   const message = 'Room already booked at this time';
-  throw new ConflictError('room_already_booked', message, { fieldErrors: { roomId: message } });
+  throw new FieldConflictError('roomId', 'room_already_booked', message);
 }

@@ -9,6 +9,13 @@ import {
 const MAX_DURATION_MIN = 1440;
 const DURATION_MESSAGE = 'Enter a duration of 1 to 1,440 minutes.';
 
+/** A duration in a query string or command-line argument. */
+export const durationTextSchema = z.coerce
+  .number<number>(DURATION_MESSAGE)
+  .int()
+  .min(1)
+  .max(MAX_DURATION_MIN);
+
 const timeSlotSchema = z.object({
   startAt: timestampSchema,
   durationMin: z.int(DURATION_MESSAGE).min(1).max(MAX_DURATION_MIN),
@@ -31,7 +38,7 @@ export const examChangesSchema = editableFieldsSchema.partial();
 export type ExamChanges = z.infer<typeof examChangesSchema>;
 
 const availabilityQuerySchema = timeSlotSchema.extend({
-  durationMin: z.coerce.number<number>(DURATION_MESSAGE).int().min(1).max(MAX_DURATION_MIN),
+  durationMin: durationTextSchema,
   excludedExamId: idSchema.optional().meta({ description: 'The exam that is being edited.' }),
 });
 export type AvailabilityQuery = z.infer<typeof availabilityQuerySchema>;

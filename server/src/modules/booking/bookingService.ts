@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
-import { examProducts, exams } from '../../db/schema/index.js';
-import { ConflictError, FieldError } from '../../http/errors.js';
+import { exams } from '../../db/schema/index.js';
+import { ConflictError } from '../../http/errors.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
 import { getExamDetail } from '../exams/examDetailService.js';
 import type { ExamDetail } from '../exams/examSchemas.js';
 import { recordExamEvent } from '../history/examEvents.js';
+import { assertProductExists } from '../products/productGuards.js';
 import {
   assertDeadlineInRange,
   assertLeadTime,
@@ -32,12 +33,6 @@ async function isAlreadyStored(tx: Transaction, exam: NewExam): Promise<boolean>
     ),
   );
   return matchCount > 0;
-}
-
-async function assertProductExists(tx: Transaction, productId: string): Promise<void> {
-  if ((await tx.$count(examProducts, eq(examProducts.id, productId))) === 0) {
-    throw new FieldError('productId', 'invalid_product', 'Choose an exam from the list.');
-  }
 }
 
 async function insertExam(tx: Transaction, exam: NewExam): Promise<void> {

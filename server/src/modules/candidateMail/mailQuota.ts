@@ -1,11 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database, Queryable, Transaction } from '../../db/client.js';
-import { exams, type ExamStatus } from '../../db/schema/index.js';
+import { exams } from '../../db/schema/index.js';
 import { defineRateLimit } from '../../http/rateLimit.js';
 import { DAY_MS } from '../../utils/time.js';
+import { APPROVED_OR_LATER_STATUSES } from '../exams/examStatus.js';
 
 const MAX_MAILS_PER_DAY = 600;
-const APPROVED_STATUSES: ExamStatus[] = ['approved', 'started', 'closed_out', 'completed'];
 
 const mailLimit = defineRateLimit({
   name: 'unapproved_center_mail',
@@ -23,7 +23,7 @@ async function hasApprovedExam(db: Queryable, centerId: string): Promise<boolean
   const approvedExams = await db
     .select({ id: exams.id })
     .from(exams)
-    .where(and(eq(exams.centerId, centerId), inArray(exams.status, APPROVED_STATUSES)))
+    .where(and(eq(exams.centerId, centerId), inArray(exams.status, APPROVED_OR_LATER_STATUSES)))
     .limit(1);
   return approvedExams.length > 0;
 }

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
 import { candidates, outboxMessages, type Candidate } from '../../db/schema/index.js';
-import { ConflictError } from '../../http/errors.js';
+import { FieldConflictError } from '../../http/errors.js';
 import { enqueueNotices } from '../../mail/outbox.js';
 import { enqueueInvitations } from '../candidateMail/candidateOutbox.js';
 import { consumeMailQuota } from '../candidateMail/mailQuota.js';
@@ -23,7 +23,7 @@ async function assertEmailUnused(tx: Transaction, { examId, email }: Candidate):
     .where(and(eq(candidates.examId, examId), eq(candidates.email, email)));
   if (otherCandidate) {
     const message = `${otherCandidate.name} is already on this exam with this address.`;
-    throw new ConflictError('duplicate_email', message, { fieldErrors: { email: message } });
+    throw new FieldConflictError('email', 'duplicate_email', message);
   }
 }
 

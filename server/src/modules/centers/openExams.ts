@@ -1,10 +1,9 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { examProducts, exams } from '../../db/schema/index.js';
 import { ConflictError } from '../../http/errors.js';
 import { formatExamDate } from '../../utils/time.js';
-
-export const IS_OPEN_EXAM = inArray(exams.status, ['pending_approval', 'approved', 'started']);
+import { IS_OPEN_EXAM } from '../exams/examStatus.js';
 
 /** Example: "IT Service Essentials on Tuesday 15 June 2027". */
 export function formatExamName(exam: { title: string; startAt: Date }, timeZone: string): string {

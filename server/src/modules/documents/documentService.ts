@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Queryable } from '../../db/client.js';
-import { candidates } from '../../db/schema/index.js';
+import { listCandidateRows } from '../candidates/candidateQueries.js';
 import { getCloseout } from '../closeout/closeoutService.js';
 import { getExamAccess } from '../exams/examAccess.js';
 import { getExamDescription } from '../exams/examDescription.js';
@@ -21,11 +20,7 @@ const MATERIAL_RENDERERS = {
 };
 
 async function loadDocumentData(db: Queryable, examId: string): Promise<DocumentData> {
-  const roster = await db
-    .select()
-    .from(candidates)
-    .where(eq(candidates.examId, examId))
-    .orderBy(candidates.seatNumber);
+  const roster = await listCandidateRows(db, examId);
   return { ...(await getExamDescription(db, examId)), roster };
 }
 

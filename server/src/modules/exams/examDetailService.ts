@@ -1,4 +1,4 @@
-import { count, eq, ne, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { RequestContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
@@ -14,6 +14,7 @@ import {
   venues,
 } from '../../db/schema/index.js';
 import { countWhere } from '../../db/expressions.js';
+import { IS_SUBMITTED_SHEET } from '../answerSheets/answerSheetQueries.js';
 import { getExamAccess } from './examAccess.js';
 import { selectNeedsProctor } from './examColumns.js';
 import { canViewExamDayData, getActionWindows } from './examPolicy.js';
@@ -50,7 +51,7 @@ const getCandidateCountsQuery = definePreparedQuery(db =>
       registeredCount: countWhere(eq(candidates.registered, true)),
       presentCount: countWhere(eq(candidates.attendance, 'present')),
       absentCount: countWhere(eq(candidates.attendance, 'absent')),
-      submittedSheetCount: countWhere(ne(answerSheets.status, 'draft')),
+      submittedSheetCount: countWhere(IS_SUBMITTED_SHEET),
       maxExtraTimeMin: sql<number>`coalesce(max(${candidates.extraTimeMin}) filter (where ${candidates.attendance} <> 'absent'), 0)`,
     })
     .from(candidates)

@@ -2,11 +2,10 @@ import type { Exam, ExamStatus } from '../../db/schema/index.js';
 import type { CenterAccess } from '../centers/centerAccess.js';
 import type { ExamAccess } from './examAccess.js';
 import type { ActionWindow, ActionWindows, DisabledReason } from './examPolicySchemas.js';
+import { CLOSED_OUT_STATUSES, OPEN_STATUSES } from './examStatus.js';
 
-const NOT_STARTED: ExamStatus[] = ['pending_approval', 'approved'];
-const NOT_CLOSED: ExamStatus[] = [...NOT_STARTED, 'started'];
-const APPROVED_OR_STARTED: ExamStatus[] = ['approved', 'started'];
-const CLOSED: ExamStatus[] = ['closed_out', 'completed'];
+const NOT_STARTED_STATUSES: ExamStatus[] = ['pending_approval', 'approved'];
+const APPROVED_OR_STARTED_STATUSES: ExamStatus[] = ['approved', 'started'];
 
 const REASONS_BY_STATUS: Record<ExamStatus, DisabledReason> = {
   pending_approval: 'exam_not_approved',
@@ -30,25 +29,25 @@ function allowInStatuses(
 
 function allowUntilStart(exam: Exam): ActionWindow {
   const closedReason = exam.status === 'approved' ? 'exam_started' : 'exam_not_approved_in_time';
-  return allowInStatuses(exam, NOT_STARTED, { closesAt: exam.startAt, closedReason });
+  return allowInStatuses(exam, NOT_STARTED_STATUSES, { closesAt: exam.startAt, closedReason });
 }
 
 /** An exam that is still pending at `startAt` never reaches its closeout. */
 function allowUntilCloseout(exam: Exam): ActionWindow {
   return exam.status === 'pending_approval'
     ? allowUntilStart(exam)
-    : allowInStatuses(exam, APPROVED_OR_STARTED);
+    : allowInStatuses(exam, APPROVED_OR_STARTED_STATUSES);
 }
 
 function allowFromStart(exam: Exam, laterStatuses: ExamStatus[] = []): ActionWindow {
-  return allowInStatuses(exam, [...APPROVED_OR_STARTED, ...laterStatuses], {
+  return allowInStatuses(exam, [...APPROVED_OR_STARTED_STATUSES, ...laterStatuses], {
     opensAt: exam.startAt,
   });
 }
 
 /** The period in which candidates can be invited and reminded, and can register themselves. */
 export function getRegistrationWindow(exam: Exam): ActionWindow {
-  return allowInStatuses(exam, NOT_STARTED, {
+  return allowInStatuses(exam, NOT_STARTED_STATUSES, {
     closesAt: exam.registrationDeadline,
     closedReason: 'registration_closed',
   });
@@ -66,7 +65,7 @@ function getResultsWindow({ exam, center, product, role }: ExamAccess): ActionWi
   if (role === 'trainer' && !product.allowTrainerResults) {
     return { disabledReason: 'results_hidden_by_awarding_body' };
   }
-  return allowFromStart(exam, CLOSED);
+  return allowFromStart(exam, CLOSED_OUT_STATUSES);
 }
 
 function getProctorWindows({ exam, product }: ExamAccess): ActionWindows {
@@ -74,30 +73,32 @@ function getProctorWindows({ exam, product }: ExamAccess): ActionWindows {
     editCandidates: allowUntilStart(exam),
     registerCandidates: allowUntilCloseout(exam),
     changeSeating: allowUntilCloseout(exam),
-    printMaterial: allowInStatuses(exam, APPROVED_OR_STARTED),
+    printMaterial: allowInStatuses(exam, APPROVED_OR_STARTED_STATUSES),
     markAttendance: allowFromStart(exam),
     noteIncidents: allowFromStart(exam),
     closeOut: allowFromStart(exam),
-    viewCloseout: CLOSED.includes(exam.status) ? {} : { disabledReason: 'exam_not_closed_out' },
+    viewCloseout: CLOSED_OUT_STATUSES.includes(exam.status)
+      ? {}
+      : { disabledReason: 'exam_not_closed_out' },
     ...(product.paperBased && {
-      viewAnswerSheets: allowFromStart(exam, CLOSED),
+      viewAnswerSheets: allowFromStart(exam, CLOSED_OUT_STATUSES),
       editAnswerSheets: allowFromStart(exam, ['closed_out']),
     }),
   };
 }
 
 function getManagerWindows({ exam }: ExamAccess): ActionWindows {
-  const unlessStarted =
+  const unlessStartedWindow =
     exam.status === 'approved'
       ? allowUntilStart(exam)
       : allowInStatuses(exam, ['pending_approval', 'rejected']);
   return {
-    changeStaff: allowInStatuses(exam, NOT_CLOSED),
+    changeStaff: allowInStatuses(exam, OPEN_STATUSES),
     changeDeadline: allowUntilStart(exam),
     reschedule: allowInStatuses(exam, ['pending_approval']),
-    cancel: unlessStarted,
+    cancel: unlessStartedWindow,
     assignVouchers: allowUntilCloseout(exam),
-    unassignVouchers: unlessStarted,
+    unassignVouchers: unlessStartedWindow,
     bookAgain: {},
     viewHistory: {},
   };

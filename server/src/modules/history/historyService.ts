@@ -1,15 +1,20 @@
 import { and, desc, eq, or } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Queryable } from '../../db/client.js';
-import { attendanceUpdates, candidates, examEvents, type Exam } from '../../db/schema/index.js';
+import {
+  attendanceUpdates,
+  candidates,
+  examEvents,
+  type AttendanceRecord,
+  type Exam,
+} from '../../db/schema/index.js';
 import { getExamAccess } from '../exams/examAccess.js';
 import { assertActionAllowed } from '../exams/examGuards.js';
+import { STARTED_OR_LATER_STATUSES } from '../exams/examStatus.js';
 import { groupEvents, type HistoryEvent } from './groupEvents.js';
 import type { HistoryEntry } from './historySchemas.js';
 
-type AttendanceUpdate = typeof attendanceUpdates.$inferSelect;
-
-function toAttendanceEvent(update: AttendanceUpdate, subjectName: string): HistoryEvent {
+function toAttendanceEvent(update: AttendanceRecord, subjectName: string): HistoryEvent {
   const event = { actorName: update.recordedByName, attendance: update.attendance, subjectName };
   if (update.outcome === 'refused') {
     return { ...event, type: 'attendance_refused', createdAt: update.receivedAt };
@@ -38,7 +43,7 @@ async function listAttendanceEvents(db: Queryable, examId: string): Promise<Hist
 
 /** The start is automatic, so it has no row in `exam_events`. */
 function listStartEvents({ status, startAt }: Exam): HistoryEvent[] {
-  const hasStarted = status === 'started' || status === 'closed_out' || status === 'completed';
+  const hasStarted = STARTED_OR_LATER_STATUSES.includes(status);
   return hasStarted ? [{ type: 'started', actorName: null, createdAt: startAt }] : [];
 }
 

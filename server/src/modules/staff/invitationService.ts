@@ -3,7 +3,7 @@ import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Queryable } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { invitations, memberships, users } from '../../db/schema/index.js';
-import { ConflictError } from '../../http/errors.js';
+import { FieldConflictError } from '../../http/errors.js';
 import type { Mail } from '../../mail/mailer.js';
 import { addMilliseconds, DAY_MS } from '../../utils/time.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
@@ -32,7 +32,7 @@ async function assertNotMember(db: Queryable, centerId: string, email: string): 
     );
   if (member) {
     const message = `This person is already a ${member.role} at this center.`;
-    throw new ConflictError('already_member', message, { fieldErrors: { email: message } });
+    throw new FieldConflictError('email', 'already_member', message);
   }
 }
 

@@ -1,6 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { invitationRoutes } from './invitationRoutes.js';
 import { roleChangeSchema, staffListSchema, staffMemberSchema } from './staffSchemas.js';
 import { changeRole, listStaff, revokeMembership } from './staffService.js';
 
@@ -33,5 +32,4 @@ export const staffRoutes = [
     response: staffMemberSchema,
     handle: ({ context, params }) => revokeMembership(context, params.id),
   }),
-  ...invitationRoutes,
 ];

@@ -6,7 +6,7 @@ import { exams, invitations, memberships, users, type StaffRole } from '../../db
 import { NotFoundError } from '../../http/errors.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
-import { IS_OPEN_EXAM } from '../centers/openExams.js';
+import { IS_OPEN_EXAM } from '../exams/examStatus.js';
 import { applyExpiry } from './invitationStatus.js';
 import { assertNotLastManager } from './lastManager.js';
 import type { StaffList, StaffMember } from './staffSchemas.js';

@@ -3,9 +3,10 @@ import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { candidates, examProducts, exams, rooms, type Room } from '../../db/schema/index.js';
-import { ConflictError } from '../../http/errors.js';
+import { FieldConflictError } from '../../http/errors.js';
 import { reassignSeats } from '../candidates/candidateSeating.js';
-import { assertNoOpenExam, formatExamName, IS_OPEN_EXAM } from '../centers/openExams.js';
+import { assertNoOpenExam, formatExamName } from '../centers/openExams.js';
+import { IS_OPEN_EXAM } from '../exams/examStatus.js';
 import { lockManagedRoom, lockManagedVenue } from './venueAccess.js';
 import type { RoomInput } from './venueSchemas.js';
 
@@ -42,9 +43,8 @@ async function assertOpenExamsFit(tx: Transaction, room: Room, timeZone: string)
     .limit(1);
   if (largestExam && largestExam.candidateCount > room.capacity) {
     const message = `${formatExamName(largestExam, timeZone)} has ${largestExam.candidateCount} candidates in this room. Keep at least that many seats.`;
-    throw new ConflictError('capacity_below_candidate_count', message, {
+    throw new FieldConflictError('capacity', 'capacity_below_candidate_count', message, {
       examId: largestExam.id,
-      fieldErrors: { capacity: message },
     });
   }
 }

@@ -26,11 +26,10 @@ export async function lockManagedVenue(
   return { center, venue: await getActiveVenue(tx, venueId) };
 }
 
-function getActiveRoom([room]: Room[]): Room {
+function assertRoomActive(room: Room | undefined): asserts room is Room {
   if (!room || room.archivedAt) {
     throw new NotFoundError('room');
   }
-  return room;
 }
 
 /** Locks the center, which blocks bookings, then the room, which blocks new candidates. */
@@ -39,8 +38,12 @@ export async function lockManagedRoom(
   roomId: string,
   userId: string,
 ): Promise<{ center: TestCenter; room: Room }> {
-  const roomQuery = tx.select().from(rooms).where(eq(rooms.id, roomId));
-  const { venueId } = getActiveRoom(await roomQuery);
-  const { center } = await lockManagedVenue(tx, venueId, userId);
-  return { center, room: getActiveRoom(await roomQuery.for('no key update')) };
+  const hasId = eq(rooms.id, roomId);
+  const [unlockedRoom] = await tx.select().from(rooms).where(hasId);
+  assertRoomActive(unlockedRoom);
+  const { center } = await lockManagedVenue(tx, unlockedRoom.venueId, userId);
+
+  const [room] = await tx.select().from(rooms).where(hasId).for('no key update');
+  assertRoomActive(room);
+  return { center, room };
 }

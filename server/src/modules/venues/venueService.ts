@@ -5,7 +5,8 @@ import { getSingleRow } from '../../db/rows.js';
 import { exams, rooms, venues, type Venue } from '../../db/schema/index.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
-import { assertNoOpenExam, IS_OPEN_EXAM } from '../centers/openExams.js';
+import { assertNoOpenExam } from '../centers/openExams.js';
+import { IS_OPEN_EXAM } from '../exams/examStatus.js';
 import { lockManagedVenue } from './venueAccess.js';
 import type { VenueInput, VenueWithRooms } from './venueSchemas.js';
 

@@ -37,9 +37,3 @@ export async function enqueueManagerNotice(
     Array.from(recipients, ({ email }) => ({ ...content, to: email })),
   );
 }
-
-export function formatRejectionReason(rejectionReason: string | null): string {
-  return rejectionReason
-    ? `The awarding body's reason: ${rejectionReason}`
-    : 'The awarding body gave no reason.';
-}
