@@ -16,7 +16,7 @@ const DELIMITERS = ['\t', ';', '|', ','];
 /** Bounds the parsing time, and leaves room for blank lines and multi-line cells. */
 const MAX_LINE_COUNT = 5 * MAX_LIST_ROWS;
 /** Bounds the parsing time of very wide rows. Empty cells do not count. */
-const MAX_VALUE_COUNT = 25 * MAX_LIST_ROWS;
+const MAX_WORD_COUNT = 25 * MAX_LIST_ROWS;
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
 // The zero-width joiners are kept: Persian and Indic names are spelled with them.
@@ -61,11 +61,11 @@ function detectDelimiter(text: string): string {
   return delimiters[addressCounts.indexOf(Math.max(...addressCounts))] ?? ',';
 }
 
-function assertValueCount(text: string): void {
-  if (text.split(/[\t;|,\n]+/, MAX_VALUE_COUNT + 1).length > MAX_VALUE_COUNT) {
+function assertWordCount(text: string): void {
+  if (text.split(/[\s;|,<]+/, MAX_WORD_COUNT + 1).length > MAX_WORD_COUNT) {
     throw new ValidationError(
-      'too_many_values',
-      `This list is too large. The limit is ${formatCount(MAX_VALUE_COUNT, 'value')}. Keep only the name and email columns.`,
+      'too_many_words',
+      `This list is too large. The limit is ${formatCount(MAX_WORD_COUNT, 'word')}. Keep only the name and email columns.`,
     );
   }
 }
@@ -79,7 +79,7 @@ export function splitTextIntoRows(rawText: string): ListRow[] {
     throw new TooManyRowsError();
   }
   const text = lines.join('\n');
-  assertValueCount(text);
+  assertWordCount(text);
   const delimiter = detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
 
   const rows: ListRow[] = [];

@@ -136,7 +136,7 @@ it.each([
 });
 
 it.each(['a,', 'a <a@b>;'])('states the limit for 1 MB of %j on one line', fragment => {
-  expect(() => parseText(fragment.repeat(1_000_000 / fragment.length))).toThrow('50,000 values');
+  expect(() => parseText(fragment.repeat(1_000_000 / fragment.length))).toThrow('50,000 words');
 });
 
 it('reports a recipient without an address between two others', () => {
