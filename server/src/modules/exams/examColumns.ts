@@ -1,7 +1,7 @@
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.js';
 import { exams, memberships } from '../../db/schema/index.js';
-import { IS_OPEN_EXAM } from '../centers/openExams.js';
+import { IS_OPEN_EXAM } from './examStatus.js';
 
 /** Builds a column that is true when an open exam's proctor can no longer run it. */
 export function selectNeedsProctor(db: Queryable): SQL<boolean> {
