@@ -27,13 +27,13 @@ export function selectFiles({
   document.body.append(input);
 
   return new Promise(resolve => {
-    function handleClose(): void {
+    function resolveSelection(): void {
       input.remove();
       resolve(Array.from(input.files ?? [], createLocalFile));
     }
 
-    input.addEventListener('change', handleClose);
-    input.addEventListener('cancel', handleClose);
+    input.addEventListener('change', resolveSelection);
+    input.addEventListener('cancel', resolveSelection);
     input.click();
   });
 }

@@ -24,7 +24,7 @@ export function useDeletion(
   const { isPending, runAction } = useAsyncAction();
   const label = t(`centers.deletion.${resourceType}.action`);
 
-  async function handleError(error: unknown): Promise<void> {
+  async function showDeletionError(error: unknown): Promise<void> {
     if (!hasErrorCode(error, `${resourceType}_in_use`)) {
       showError(error);
       return;
@@ -50,7 +50,7 @@ export function useDeletion(
       },
       execute: deleteResource,
       successMessage: t('centers.deletion.done', { name }),
-      onError: handleError,
+      onError: showDeletionError,
     });
   }
 

@@ -12,7 +12,7 @@ interface ExamCancellation {
 
 export function useExamCancellation(
   exam: Schemas['Exam'],
-  onCancelled?: () => void,
+  openRebooking?: () => void,
 ): ExamCancellation {
   const { t } = useTranslation();
   const { isPending, runAction } = useAsyncAction();
@@ -26,13 +26,13 @@ export function useExamCancellation(
           room: exam.room.name,
           date: formatFullDate(exam.startAt, exam.timezone),
         }),
-        confirmLabel: t('examDetail.cancellation.action'),
+        confirmLabel: t(`examDetail.cancellation.${openRebooking ? 'rebook' : 'action'}`),
         cancelLabel: t('examDetail.cancellation.keep'),
         isDestructive: true,
       },
       async execute() {
         await cancelExam();
-        onCancelled?.();
+        openRebooking?.();
       },
       successMessage: t('examDetail.cancellation.done'),
     });

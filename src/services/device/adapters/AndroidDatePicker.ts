@@ -25,7 +25,7 @@ export default function AndroidDatePicker({
   useEffect(() => {
     let isOpen = true;
 
-    function handleClose(date: Date | null): void {
+    function reportResult(date: Date | null): void {
       if (isOpen) {
         isOpen = false;
         reportResult(date);
@@ -36,11 +36,11 @@ export default function AndroidDatePicker({
       ...getDialogOptions(),
       mode,
       is24Hour: true,
-      onValueChange: (_event, date) => handleClose(date),
-      onDismiss: () => handleClose(null),
+      onValueChange: (_event, date) => reportResult(date),
+      onDismiss: () => reportResult(null),
       onError: error => {
         console.warn(`Opening the ${mode} dialog failed`, error);
-        handleClose(null);
+        reportResult(null);
       },
     });
 
