@@ -38,6 +38,10 @@ export async function sendFileResponse(
     await pipeline(file.content, response);
   } catch (error) {
     // `pipeline` has destroyed the socket, so no error response can follow.
-    logger.warn({ err: error }, 'File response aborted');
+    const isClientAbort =
+      error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!isClientAbort) {
+      logger.warn({ err: error }, 'File response aborted');
+    }
   }
 }

@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import argon2 from 'argon2';
+import { expect, it, vi } from 'vitest';
 import { createUserWithPassword } from '../../../test/factories.js';
 import { anonymousClient, createApiClient } from '../../../test/testServer.js';
 
@@ -40,4 +41,16 @@ it('does not count successful sign-ins as failures', async () => {
   await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, PASSWORD)));
 
   expect((await signIn(user.email, PASSWORD)).status).toBe(200);
+});
+
+it('refuses a password that is replaced while it is verified', async () => {
+  const user = await createUserWithPassword(PASSWORD);
+  vi.spyOn(argon2, 'verify').mockImplementationOnce(async () => {
+    await user.put('/me/password', { currentPassword: PASSWORD, newPassword: 'new password' });
+    return true;
+  });
+
+  const response = await signIn(user.email, PASSWORD);
+
+  expect(response.status).toBe(401);
 });

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { PublicContext } from '../../context.js';
+import { runInTransaction } from '../../db/client.js';
 import { users, type User } from '../../db/schema/index.js';
 import { UnauthorizedError } from '../../http/errors.js';
 import { defineRateLimit } from '../../http/rateLimit.js';
@@ -40,13 +41,24 @@ export async function findUserByPassword(
   return user;
 }
 
+function createInvalidCredentialsError(): UnauthorizedError {
+  return new UnauthorizedError('invalid_credentials', 'Email or password is wrong.');
+}
+
 export async function signInWithPassword(
   context: PublicContext,
   credentials: PasswordCredentials,
 ): Promise<SessionToken> {
   const user = await findUserByPassword(context, credentials);
   if (!user) {
-    throw new UnauthorizedError('invalid_credentials', 'Email or password is wrong.');
+    throw createInvalidCredentialsError();
   }
-  return { token: await createSession(context.db, user.id, 'password', context.clock.now()) };
+  return runInTransaction(context.db, async tx => {
+    // With this lock, a concurrent password change either is visible here or deletes the new session.
+    const [lockedUser] = await tx.select().from(users).where(eq(users.id, user.id)).for('share');
+    if (lockedUser?.passwordHash !== user.passwordHash) {
+      throw createInvalidCredentialsError();
+    }
+    return { token: await createSession(tx, user.id, 'password', context.clock.now()) };
+  });
 }

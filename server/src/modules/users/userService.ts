@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Identity, RequestContext } from '../../context.js';
-import { getSingleRow } from '../../db/rows.js';
 import { invitations, memberships, testCenters, users } from '../../db/schema/index.js';
+import { UnauthorizedError } from '../../http/errors.js';
 import { isActiveMember } from '../centers/centerAccess.js';
 import type { CurrentUser } from './userSchemas.js';
 
@@ -49,9 +49,11 @@ function listPendingInvitations({
 }
 
 export async function getCurrentUser(context: RequestContext): Promise<CurrentUser> {
-  const { passwordHash, ...user } = getSingleRow(
-    await context.db.select().from(users).where(eq(users.id, context.user.id)),
-  );
+  const [row] = await context.db.select().from(users).where(eq(users.id, context.user.id));
+  if (!row) {
+    throw new UnauthorizedError('unauthenticated', 'This account was deleted.');
+  }
+  const { passwordHash, ...user } = row;
   return {
     ...user,
     hasPassword: passwordHash !== null,
