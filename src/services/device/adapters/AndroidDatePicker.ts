@@ -25,7 +25,7 @@ export default function AndroidDatePicker({
   useEffect(() => {
     let isOpen = true;
 
-    function reportResult(date: Date | null): void {
+    function finishDialog(date: Date | null): void {
       if (isOpen) {
         isOpen = false;
         reportResult(date);
@@ -36,11 +36,11 @@ export default function AndroidDatePicker({
       ...getDialogOptions(),
       mode,
       is24Hour: true,
-      onValueChange: (_event, date) => reportResult(date),
-      onDismiss: () => reportResult(null),
+      onValueChange: (_event, date) => finishDialog(date),
+      onDismiss: () => finishDialog(null),
       onError: error => {
         console.warn(`Opening the ${mode} dialog failed`, error);
-        reportResult(null);
+        finishDialog(null);
       },
     });
 
