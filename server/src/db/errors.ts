@@ -24,6 +24,7 @@ const SOCKET_ERROR_CODES = [
 // pg reports these connection failures as plain errors without a code.
 const CONNECTION_MESSAGE_PATTERN =
   /^Connection terminated|^Query read timeout|not queryable|timeout exceeded when trying to connect/;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
@@ -36,6 +37,10 @@ export function findDatabaseError(error: unknown): pg.DatabaseError | undefined 
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return findDatabaseError(error)?.constraint === constraintName;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return findDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
-import { isDatabaseUnavailable } from '../db/errors.js';
+import { isDatabaseUnavailable, isForeignKeyViolation } from '../db/errors.js';
 import { renderErrorPage } from '../pages/renderErrorPage.js';
 import { HttpError, NotFoundError, RateLimitError, ServiceUnavailableError } from './errors.js';
 
@@ -16,6 +16,14 @@ function toHttpError(error: unknown): HttpError {
     return new ServiceUnavailableError(
       'database_unavailable',
       'Invigil is temporarily unavailable. Try again in a moment.',
+      error,
+    );
+  }
+  // A referenced row was deleted after the request had checked it. A retry gets the proper error.
+  if (isForeignKeyViolation(error)) {
+    return new ServiceUnavailableError(
+      'concurrent_change',
+      'Something changed while this was being saved. Try again.',
       error,
     );
   }

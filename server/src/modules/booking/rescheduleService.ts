@@ -5,6 +5,7 @@ import { candidates, exams, vouchers, type Exam, type Room } from '../../db/sche
 import { FieldError } from '../../http/errors.js';
 import { formatCount } from '../../utils/text.js';
 import { formatExamDateTime, getLocalDate } from '../../utils/time.js';
+import { consumeMailQuota } from '../candidateMail/mailQuota.js';
 import { reassignSeats } from '../candidates/candidateSeating.js';
 import {
   formatExamDetails,
@@ -55,7 +56,7 @@ async function assertVouchersValid(
   }
 }
 
-function enqueueRescheduleNotices(
+async function enqueueRescheduleNotices(
   tx: Transaction,
   { user, clock }: RequestContext,
   description: ExamDescription,
@@ -77,7 +78,8 @@ function enqueueRescheduleNotices(
       },
     ],
   };
-  return enqueueCandidateNotices(tx, description, notice, clock.now());
+  const mailCount = await enqueueCandidateNotices(tx, description, notice, clock.now());
+  await consumeMailQuota(tx, { userId: user.id, centerId: center.id, mailCount });
 }
 
 /** Stores the times and room of `exam`. The caller has locked `lockedRoom` and the exam's row. */

@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { createTestCenter, createTestExam, createUniqueEmail } from '../../../test/factories.js';
+import {
+  createTestCandidate,
+  createTestCenter,
+  createTestExam,
+  createUniqueEmail,
+} from '../../../test/factories.js';
 import { db } from '../../../test/testServer.js';
 import { consumeMailQuota } from './mailQuota.js';
 
@@ -43,4 +48,16 @@ it('does not limit a center with an approved exam', async () => {
   const response = await inviteCandidates(2);
 
   expect(response.status).toBe(202);
+});
+
+it('counts the notices of a rescheduled exam', async () => {
+  const fixture = await createTestCenter();
+  const { manager, center } = fixture;
+  const exam = await createTestExam(fixture, { status: 'pending_approval' });
+  await createTestCandidate(exam);
+  await consumeMailQuota(db, { userId: manager.id, centerId: center.id, mailCount: 600 });
+
+  const response = await manager.patch(`/exams/${exam.id}`, { durationMin: 90 });
+
+  expect(response.status).toBe(429);
 });

@@ -11,7 +11,7 @@ const mailLimit = defineRateLimit({
   name: 'unapproved_center_mail',
   maxCount: MAX_MAILS_PER_DAY,
   windowMs: DAY_MS,
-  message: `Until this center has an approved exam, you can send ${MAX_MAILS_PER_DAY} invitations and reminders a day.`,
+  message: `Until this center has an approved exam, you can send ${MAX_MAILS_PER_DAY} invitations and reminders a day, including notices of a change.`,
 });
 
 interface MailSender {

@@ -10,14 +10,15 @@ const CALENDAR_UPDATE_PARAGRAPH = 'To update your calendar, open the attached fi
 
 /**
  * Queues `notice`, with a greeting, for each candidate who has been told about the exam. Registered
- * candidates also get an update of the calendar event from their confirmation.
+ * candidates also get an update of the calendar event from their confirmation. Returns the
+ * number of mails.
  */
 export async function enqueueCandidateNotices(
   tx: Transaction,
   description: ExamDescription,
   notice: Omit<Mail, 'to'>,
   now: Date,
-): Promise<void> {
+): Promise<number> {
   const isInvitationInFlight = isNotNull(outboxMessages.lockedUntil);
   const recipients = await tx
     .select(getTableColumns(candidates))
@@ -40,6 +41,7 @@ export async function enqueueCandidateNotices(
     attachments: registered ? [createCalendarAttachment(description, id, now)] : [],
   }));
   await enqueueNotices(tx, mails);
+  return mails.length;
 }
 
 /** Tells candidates that an exam will not take place, after a cancellation or rejection. */
