@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
@@ -9,6 +9,7 @@ import {
   type AttendanceRecord,
 } from '../../db/schema/index.js';
 import { ConflictError } from '../../http/errors.js';
+import { IS_SUBMITTED_SHEET } from '../answerSheets/answerSheetQueries.js';
 import { getActorName } from '../users/userService.js';
 import { listLastUpdates, type CandidateState, type DecidedUpdate } from './attendanceRules.js';
 
@@ -32,10 +33,7 @@ const getCandidateStatesQuery = definePreparedQuery(db =>
       hasSubmittedSheet: sql<boolean>`${answerSheets.id} is not null`,
     })
     .from(candidates)
-    .leftJoin(
-      answerSheets,
-      and(eq(answerSheets.candidateId, candidates.id), ne(answerSheets.status, 'draft')),
-    )
+    .leftJoin(answerSheets, and(eq(answerSheets.candidateId, candidates.id), IS_SUBMITTED_SHEET))
     .where(
       and(
         sql`${candidates.id} = any(${placeholder('candidateIds')})`,

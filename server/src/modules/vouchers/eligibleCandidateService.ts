@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 import type { RequestContext } from '../../context.js';
@@ -13,6 +13,7 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { idSchema, timestampSchema } from '../../http/schemas.js';
+import { IS_OPEN_EXAM } from '../exams/examStatus.js';
 import { getManagedVoucher, type Voucher } from './voucherAccess.js';
 import { hasNoVoucher } from './voucherConditions.js';
 import type { EligibleCandidate, EligibleCandidateQuery } from './voucherSchemas.js';
@@ -27,10 +28,8 @@ function acceptsVoucher(voucher: Voucher, center: TestCenter, now: Date): SQL | 
     eq(exams.centerId, center.id),
     eq(exams.productId, voucher.productId),
     lt(exams.startAt, expiryTime.toJSDate()),
-    or(
-      inArray(exams.status, ['approved', 'started']),
-      and(eq(exams.status, 'pending_approval'), gt(exams.startAt, now)),
-    ),
+    IS_OPEN_EXAM,
+    or(ne(exams.status, 'pending_approval'), gt(exams.startAt, now)),
   );
 }
 

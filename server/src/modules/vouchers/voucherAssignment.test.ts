@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { createCandidateFixture } from '../../../test/candidateFactories.js';
 import {
   createTestCandidate,
   createTestCenter,
@@ -12,12 +13,6 @@ import {
 import { clock, db } from '../../../test/testServer.js';
 import { examEvents, memberships, vouchers } from '../../db/schema/index.js';
 import { DAY_MS } from '../../utils/time.js';
-
-async function createCandidateFixture(examOverrides = {}, centerOverrides = {}) {
-  const fixture = await createTestCenter(centerOverrides);
-  const exam = await createTestExam(fixture, examOverrides);
-  return { ...fixture, exam, candidate: await createTestCandidate(exam) };
-}
 
 function assignVoucher(fixture, voucher, candidate = fixture.candidate) {
   return fixture.manager.put(`/vouchers/${voucher.id}/assignment`, { candidateId: candidate.id });
@@ -95,10 +90,10 @@ describe('assigning', () => {
 
   it('accepts an exam on the last valid local date, which is the next day in UTC', async () => {
     clock.setTime('2027-06-20T00:00Z');
-    const fixture = await createCandidateFixture(
-      { startAt: new Date('2027-07-01T02:00Z') },
-      { timezone: 'America/Los_Angeles' },
-    );
+    const fixture = await createCandidateFixture({
+      exam: { startAt: new Date('2027-07-01T02:00Z') },
+      center: { timezone: 'America/Los_Angeles' },
+    });
     const voucher = await createTestVoucher(fixture, { expiresAt: '2027-06-30' });
 
     const response = await assignVoucher(fixture, voucher);
@@ -108,10 +103,10 @@ describe('assigning', () => {
 
   it('refuses an exam after the last valid local date, which is the same day in UTC', async () => {
     clock.setTime('2027-06-20T00:00Z');
-    const fixture = await createCandidateFixture(
-      { startAt: new Date('2027-06-30T22:00Z') },
-      { timezone: 'Pacific/Auckland' },
-    );
+    const fixture = await createCandidateFixture({
+      exam: { startAt: new Date('2027-06-30T22:00Z') },
+      center: { timezone: 'Pacific/Auckland' },
+    });
     const voucher = await createTestVoucher(fixture, { expiresAt: '2027-06-30' });
 
     const response = await assignVoucher(fixture, voucher);
@@ -125,7 +120,7 @@ describe('assigning', () => {
     ['cancelled', 'exam_cancelled'],
     ['rejected', 'exam_rejected'],
   ])('refuses an exam that is %s', async (status, expectedCode) => {
-    const fixture = await createCandidateFixture({ status });
+    const fixture = await createCandidateFixture({ exam: { status } });
 
     const response = await assignVoucher(fixture, await createTestVoucher(fixture));
 
@@ -134,7 +129,7 @@ describe('assigning', () => {
 
   it("refuses a candidate of the manager's other center", async () => {
     const fixture = await createTestCenter();
-    const other = await createCandidateFixture({ productId: fixture.product.id });
+    const other = await createCandidateFixture({ exam: { productId: fixture.product.id } });
     await insertRow(memberships, {
       centerId: other.center.id,
       userId: fixture.manager.id,

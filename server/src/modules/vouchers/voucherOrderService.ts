@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { RequestContext } from '../../context.js';
 import { runInTransaction, type Queryable } from '../../db/client.js';
 import { examProducts, users, voucherOrders } from '../../db/schema/index.js';
-import { ConflictError, FieldError } from '../../http/errors.js';
+import { ConflictError } from '../../http/errors.js';
 import {
   createPage,
   decodeCursor,
@@ -14,6 +14,7 @@ import {
 } from '../../http/pagination.js';
 import { getManagedCenter } from '../centers/centerAccess.js';
 import { lockManagedCenter } from '../centers/centerLock.js';
+import { assertProductExists } from '../products/productGuards.js';
 import type { VoucherOrderBody, VoucherOrderDetail } from './voucherSchemas.js';
 
 const SORT_KEY = [voucherOrders.createdAt, voucherOrders.id];
@@ -58,9 +59,7 @@ export async function createVoucherOrder(
 ): Promise<VoucherOrderDetail> {
   await runInTransaction(db, async tx => {
     await lockManagedCenter(tx, centerId, user.id, 'share');
-    if ((await tx.$count(examProducts, eq(examProducts.id, productId))) === 0) {
-      throw new FieldError('productId', 'unknown_product', 'Choose an exam from the list.');
-    }
+    await assertProductExists(tx, productId);
 
     await tx
       .insert(voucherOrders)
