@@ -2,7 +2,7 @@ import type { Endpoint, RequestBody, ResponseBody } from '../../src/services/api
 import type { FakeData } from './fakeData';
 
 export interface FakeRequest<Body = unknown> {
-  /** Path parameters. Every route that has any names the first one `id`. */
+  /** Path parameters. `id` is empty on a route without it. */
   path: { id: string } & Partial<Record<string, string>>;
   query: Partial<Record<string, string>>;
   body: Body;
