@@ -8,7 +8,7 @@ CREATE TYPE "public"."result_kind" AS ENUM('preliminary', 'official');--> statem
 CREATE TYPE "public"."invitation_status" AS ENUM('sent', 'accepted', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('manager', 'proctor', 'trainer');--> statement-breakpoint
-CREATE TYPE "public"."exam_event_type" AS ENUM('booked', 'rescheduled', 'deadline_changed', 'proctor_changed', 'trainer_changed', 'approved', 'rejected', 'cancelled', 'candidates_invited', 'reminders_sent', 'candidate_registered', 'candidate_corrected', 'candidate_removed', 'vouchers_assigned', 'voucher_unassigned', 'answer_sheet_submitted', 'incident_noted', 'closed_out', 'addendum_submitted', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."exam_event_type" AS ENUM('booked', 'rescheduled', 'deadline_changed', 'proctor_changed', 'trainer_changed', 'approved', 'rejected', 'cancelled', 'candidates_invited', 'reminders_sent', 'candidate_registered', 'candidate_corrected', 'candidate_removed', 'seat_changed', 'extra_time_changed', 'vouchers_assigned', 'voucher_unassigned', 'answer_sheet_submitted', 'incident_noted', 'closed_out', 'addendum_submitted', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."exam_status" AS ENUM('pending_approval', 'approved', 'rejected', 'started', 'closed_out', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."mail_failure_reason" AS ENUM('recipient_rejected', 'server_unavailable');--> statement-breakpoint
 CREATE TYPE "public"."outbox_kind" AS ENUM('invitation', 'reminder', 'notice');--> statement-breakpoint

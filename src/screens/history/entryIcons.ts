@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Award from 'lucide-react-native/icons/award';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -38,6 +39,8 @@ export const ENTRY_ICONS: Record<Schemas['HistoryEntryType'], { icon: LucideIcon
   candidate_registered: { icon: UserCheck, tone: 'success' },
   candidate_corrected: { icon: Pencil },
   candidate_removed: { icon: UserMinus },
+  seat_changed: { icon: Armchair },
+  extra_time_changed: { icon: Hourglass, tone: 'info' },
   vouchers_assigned: { icon: Ticket, tone: 'info' },
   voucher_unassigned: { icon: TicketX },
   started: { icon: Play, tone: 'success' },

@@ -105,6 +105,8 @@ export const examEventType = pgEnum('exam_event_type', [
   'candidate_registered',
   'candidate_corrected',
   'candidate_removed',
+  'seat_changed',
+  'extra_time_changed',
   'vouchers_assigned',
   'voucher_unassigned',
   'answer_sheet_submitted',

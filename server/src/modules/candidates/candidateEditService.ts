@@ -27,7 +27,7 @@ export function updateCandidate(
       await correctCandidate(tx, context, access, correction);
     }
     if (seatNumber !== undefined || extraTimeMin !== undefined) {
-      await changeSeating(tx, access, { seatNumber, extraTimeMin }, context.clock.now());
+      await changeSeating(tx, context, access, { seatNumber, extraTimeMin });
     }
     return getSingleRow(await listRoster(tx, access, candidateId));
   });

@@ -80,3 +80,16 @@ it('refuses a change after the closeout', async () => {
 
   expect(response.body.code).toBe('exam_closed_out');
 });
+
+it.each([
+  [{ seatNumber: 2, extraTimeMin: 0 }, 'seat_changed'],
+  [{ seatNumber: 1, extraTimeMin: 15 }, 'extra_time_changed'],
+])('records %j in the history as %s', async (changes, expectedType) => {
+  const { manager, proctor, exam, candidatePath } = await createCandidateFixture();
+
+  await proctor.patch(candidatePath, changes);
+
+  expect((await manager.get(`/exams/${exam.id}/history`)).body.items).toMatchObject([
+    { type: expectedType, actorName: 'Priya Nair', subjectNames: ['Ana Ruiz'] },
+  ]);
+});

@@ -1,10 +1,12 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { RequestContext } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
 import { candidates, type Candidate } from '../../db/schema/index.js';
 import { FieldError } from '../../http/errors.js';
 import { formatCount } from '../../utils/text.js';
 import { getExamDescription } from '../exams/examDescription.js';
 import { assertActionAllowed } from '../exams/examGuards.js';
+import { recordExamEvent } from '../history/examEvents.js';
 import type { CandidateAccess } from './candidateAccess.js';
 import type { SeatingChange } from './candidateEditSchemas.js';
 
@@ -38,18 +40,21 @@ async function swapSeats(tx: Transaction, candidate: Candidate, seatNumber: numb
 
 export async function changeSeating(
   tx: Transaction,
+  context: RequestContext,
   access: CandidateAccess,
   { seatNumber, extraTimeMin }: SeatingChange,
-  now: Date,
 ): Promise<void> {
-  assertActionAllowed('changeSeating', access, now);
+  assertActionAllowed('changeSeating', access, context.clock.now());
   const { candidate } = access;
+  const event = { examId: candidate.examId, subjectName: candidate.name };
   if (seatNumber !== undefined && seatNumber !== candidate.seatNumber) {
     await assertSeatExists(tx, candidate.examId, seatNumber);
     await swapSeats(tx, candidate, seatNumber);
+    await recordExamEvent(tx, context, { ...event, type: 'seat_changed' });
   }
-  if (extraTimeMin !== undefined) {
+  if (extraTimeMin !== undefined && extraTimeMin !== candidate.extraTimeMin) {
     await tx.update(candidates).set({ extraTimeMin }).where(eq(candidates.id, candidate.id));
+    await recordExamEvent(tx, context, { ...event, type: 'extra_time_changed' });
   }
 }
 

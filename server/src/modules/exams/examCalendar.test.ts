@@ -5,10 +5,11 @@ import { clock, runJobs, smtpSink } from '../../../test/testServer.js';
 import { exams } from '../../db/schema/index.js';
 import { MINUTE_MS } from '../../utils/time.js';
 
-/** Sends the queued mail and returns the properties of the last mail's calendar file, by name. */
+/** Sends the queued mail and returns the properties of the latest calendar file, by name. */
 async function receiveCalendarEvent() {
   await runJobs();
-  const lines = String(smtpSink.messages.at(-1).attachments[0].content).split(/\r?\n/);
+  const calendarFile = smtpSink.messages.flatMap(message => message.attachments).at(-1);
+  const lines = String(calendarFile.content).split(/\r?\n/);
   return Object.fromEntries(lines.map(line => line.split(':')));
 }
 

@@ -37,6 +37,14 @@ it('adds up the sizes of batches', () => {
   expect(groupEvents(events, 'UTC')).toMatchObject([{ itemCount: 32 }]);
 });
 
+it('keeps a batch apart from an event that names a candidate', () => {
+  const events = [{ subjectName: 'Ana Ruiz' }, { itemCount: 3 }].map(overrides =>
+    createEvent('vouchers_assigned', '09:00', overrides),
+  );
+
+  expect(groupEvents(events, 'UTC')).toMatchObject([{ itemCount: 1 }, { itemCount: 3 }]);
+});
+
 it('ends a run at local midnight', () => {
   const events = ['20:59', '21:00'].map(time => createEvent('candidate_registered', time));
 

@@ -60,7 +60,9 @@ export function groupEvents(events: HistoryEvent[], timeZone: string): HistoryEn
 
   for (const event of sortedEvents) {
     const localDate = getLocalDate(event.createdAt, timeZone);
-    const key = JSON.stringify([event.type, event.actorName, event.attendance, localDate]);
+    // A batch has no names, so merging it with named events would attribute it to those people.
+    const isNamed = Boolean(event.subjectName);
+    const key = JSON.stringify([event.type, event.actorName, event.attendance, localDate, isNamed]);
     let entry = openEntriesByKey.get(key);
     if (!entry) {
       entry = createEntry(event, String(entries.length));
