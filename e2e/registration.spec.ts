@@ -65,5 +65,5 @@ test("a removed candidate's seat becomes free", async ({ page }) => {
   await pressButton(page, 'Remove candidate');
   await pressButton(page, /^Remove$/);
 
-  await expect(getVisibleText(page, '20 seats free')).toBeVisible();
+  await expect(page.getByRole('button', { name: '20 seats free' })).toBeVisible();
 });

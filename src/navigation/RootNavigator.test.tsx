@@ -72,7 +72,7 @@ async function revokeLastMembership() {
 it('names the lost center on Welcome', async () => {
   await revokeLastMembership();
 
-  expect(screen.getByText(`You no longer have access to ${CENTER.name}.`)).toBeOnTheScreen();
+  expect(screen.getByText(`${CENTER.name} is no longer one of your centers.`)).toBeOnTheScreen();
 });
 
 it('shows no Back button after the last membership has ended', async () => {

@@ -228,7 +228,7 @@ describe('failures', () => {
 it.each([
   ['Add a venue first', data => (data.venues = [])],
   ['Add a room first', data => data.venues.forEach(venue => (venue.rooms = []))],
-  ['No exams to book yet', data => (data.products = [])],
+  ['No exams on offer yet', data => (data.products = [])],
 ])('shows the next step "%s" instead of the form', async (title, removeData) => {
   const app = createAppAt();
   removeData(app.api.data);

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../services/api/types';
+import { findOnlyItem } from '../../utils/findOnlyItem';
 import moment from '../../utils/moment';
 import { listActiveMembers } from '../../utils/staff';
 import { HOUR_MS, toLocalDateTime, type LocalDateTime } from '../../utils/time';
@@ -7,10 +8,6 @@ import type { BookingValues } from './bookingSchema';
 
 const MIN_LEAD_TIME_MS = 48 * HOUR_MS;
 const DEFAULT_START_TIME = '09:00';
-
-function findOnlyItem<Item>(items: Item[]): Item | undefined {
-  return items.length === 1 ? items[0] : undefined;
-}
 
 export function getEarliestStart(timeZone: string, nowMs: number): LocalDateTime {
   return toLocalDateTime(nowMs + MIN_LEAD_TIME_MS, timeZone);

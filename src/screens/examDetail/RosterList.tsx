@@ -43,11 +43,11 @@ export default function RosterList({ exam, header }: RosterListProps): ReactElem
     registered: matches.filter(candidate => candidate.registered),
     nonRegistered: matches.filter(candidate => !candidate.registered),
   };
-  const tab =
-    selectedTab ??
-    (matches.length > 0 && candidatesByTab.registered.length === 0
-      ? 'nonRegistered'
-      : 'registered');
+  // The tab is chosen once, so that a registration does not switch it while the list is being read.
+  if (selectedTab === null && roster.length > 0) {
+    setSelectedTab(roster.some(({ registered }) => registered) ? 'registered' : 'nonRegistered');
+  }
+  const tab = selectedTab ?? 'registered';
   const candidates = candidatesByTab[tab];
   const isVoucherExpected = canAssignVouchers && roster.some(candidate => candidate.voucherId);
   const tabOptions = ROSTER_TABS.map(value => ({

@@ -18,7 +18,7 @@ export function formatCandidateStatus(
   timeZone: string,
 ): string | undefined {
   const { registered, registeredAt, seatNumber, delivery, lastReminderAt, invitedAt } = candidate;
-  if (registered && seatNumber !== undefined) {
+  if ((registered || candidate.attendance !== 'unknown') && seatNumber !== undefined) {
     return i18next.t('common.seatNumber', { seatNumber });
   }
   if (registeredAt) {

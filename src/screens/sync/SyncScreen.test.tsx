@@ -36,7 +36,7 @@ async function openConflict() {
 
 async function openRefusal() {
   await markWithErrorResponse(409, 'This exam was cancelled.');
-  await pressButton('1 change needs your attention');
+  await pressButton('Amara Okafor was not changed. This exam was cancelled.');
 }
 
 it('lists the exams that are ready without a connection', async () => {

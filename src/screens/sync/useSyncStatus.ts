@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { usePageUploadStore } from '../../store/pageUploadStore';
 import {
   hasConflict,
+  isMark,
+  isRefused,
   selectPendingCount,
   selectUnresolvedCount,
   useQueueStore,
@@ -15,9 +17,14 @@ export function useSyncStatus(): { message: string; tone: Tone } {
   const pendingCount = useQueueStore(selectPendingCount) + pageCount;
   const unresolvedCount = useQueueStore(selectUnresolvedCount);
   const conflict = useQueueStore(({ items }) => items.find(hasConflict));
+  const refusedMark = useQueueStore(({ items }) => items.filter(isMark).find(isRefused));
 
   if (conflict && unresolvedCount === 1) {
     return { message: t('sync.conflict.notice', { name: conflict.candidateName }), tone: 'danger' };
+  }
+  if (refusedMark?.refusal && unresolvedCount === 1) {
+    const { candidateName: name, refusal } = refusedMark;
+    return { message: t('sync.refusal.notice', { name, reason: refusal.message }), tone: 'danger' };
   }
   if (unresolvedCount > 0) {
     return { message: t('sync.unresolvedCount', { count: unresolvedCount }), tone: 'danger' };

@@ -14,6 +14,7 @@ import i18next from '../../i18n';
 import type { RouteParams } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { createId } from '../../utils/createId';
+import { findOnlyItem } from '../../utils/findOnlyItem';
 import { createPositiveIntegerSchema } from '../../utils/validation';
 import { MAX_ORDER_QUANTITY } from './orderLimits';
 
@@ -42,7 +43,7 @@ export default function VoucherOrderForm({
 
   const form = useForm({
     initialValues: {
-      productId: defaults.productId ?? null,
+      productId: defaults.productId ?? findOnlyItem(products)?.id ?? null,
       quantity: String(defaults.quantity ?? ''),
     },
     schema: orderSchema,

@@ -15,16 +15,17 @@ function formatDescription(availability: Schemas['VoucherAvailability']): string
 export function useBulkVoucherAction(exam: Schemas['Exam']): MenuAction | null {
   const { t } = useTranslation();
   const { availability, isPending, requestAssignment } = useExamVoucherAssignment(exam);
+  const description = availability && formatDescription(availability);
 
   return useExamAction(exam, 'assignVouchers', {
     label: t('vouchers.bulk.action'),
-    description: availability && formatDescription(availability),
+    description,
     icon: Ticket,
     isDisabled: isPending || availability?.requiredCount === 0,
     onPress: () =>
       requestAssignment({
         title: t('vouchers.bulk.title'),
-        message: t('vouchers.bulk.message'),
+        message: [description, t('vouchers.bulk.message')].filter(Boolean).join('\n\n'),
         confirmLabel: t('vouchers.bulk.action'),
       }),
   });
