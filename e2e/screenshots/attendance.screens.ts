@@ -85,3 +85,11 @@ test('marks that arrive after the closeout', async ({ page }) => {
   await pressButton(page, /need your attention/);
   await captureScreen(page, 'sync-refused');
 });
+
+test('attendance in a full hall', async ({ page, context }) => {
+  await signInToAttendance(page, { email: 'priya@northgate.example' });
+  await captureScreen(page, 'attendance');
+  await context.setOffline(true);
+  await markCandidate(page, 'Jonas Weber', 'Present');
+  await captureScreen(page, 'attendance-pending');
+});

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, useAppTheme, type Tone } from '../../theme';
 import { formatMonogram } from '../../utils/text';
 import AppText from '../AppText';
 
 const AVATAR_TONES: Tone[] = ['warning', 'info', 'review', 'neutral'];
+// On a narrower screen, a list row needs the space for the name.
+const MIN_SCREEN_WIDTH = 340;
 
 interface AvatarProps {
   name: string;
@@ -16,10 +18,14 @@ function getAvatarTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
 }
 
-export default function Avatar({ name, isLarge = false }: AvatarProps): ReactElement {
+export default function Avatar({ name, isLarge = false }: AvatarProps): ReactElement | null {
   const { tones } = useAppTheme();
+  const { width } = useWindowDimensions();
   const tone = getAvatarTone(name);
 
+  if (!isLarge && width < MIN_SCREEN_WIDTH) {
+    return null;
+  }
   return (
     <View
       aria-hidden
